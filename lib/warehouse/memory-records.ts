@@ -1,0 +1,86 @@
+import { INDEXES, indexKey, type Holdings, type Indexed, type IndexName } from './indexes';
+import type { Change, Row, Table, Tables } from './records';
+
+/** Most keys have one row, which is held bare: a Map for each would triple the cost of building an index. */
+type Buckets = Map<string, Row | Map<string, Row>>;
+
+function file(buckets: Buckets, key: string, row: Row): void {
+  const bucket = buckets.get(key);
+  if (bucket instanceof Map) bucket.set(row.id, row);
+  else if (bucket === undefined || bucket.id === row.id) buckets.set(key, row);
+  else buckets.set(key, new Map<string, Row>().set(bucket.id, bucket).set(row.id, row));
+}
+
+function unfile(buckets: Buckets, key: string, id: string): void {
+  const bucket = buckets.get(key);
+  if (bucket instanceof Map && bucket.size > 1) bucket.delete(id);
+  else buckets.delete(key);
+}
+
+interface Shelf {
+  rows: Map<string, Row>;
+  indexes: [IndexName, Buckets][];
+}
+
+/** Records in memory. An index is built when it is first read, and kept up from then on. */
+export class MemoryRecords implements Holdings {
+  private readonly shelves: Partial<Record<Table, Shelf>> = {};
+
+  get<T extends Table>(table: T, id: string): Tables[T] | undefined {
+    return this.shelves[table]?.rows.get(id) as Tables[T] | undefined;
+  }
+
+  find<I extends IndexName>(index: I, key: string): Indexed<I>[] {
+    const bucket = this.buckets(index).get(key);
+    if (bucket === undefined) return [];
+    return (bucket instanceof Map ? Array.from(bucket.values()) : [bucket]) as Indexed<I>[];
+  }
+
+  count(index: IndexName, key: string): number {
+    const bucket = this.buckets(index).get(key);
+    return bucket instanceof Map ? bucket.size : Number(bucket !== undefined);
+  }
+
+  all<T extends Table>(table: T): Tables[T][] {
+    return Array.from(this.shelf(table).rows.values()) as Tables[T][];
+  }
+
+  size(table: Table): number {
+    return this.shelf(table).rows.size;
+  }
+
+  /** A null row deletes. */
+  set(table: Table, id: string, row: Row | null): void {
+    const { rows, indexes } = this.shelf(table);
+    const before = indexes.length > 0 ? rows.get(id) : undefined;
+    if (row) rows.set(id, row);
+    else rows.delete(id);
+    for (const [index, buckets] of indexes) {
+      const oldKey = before ? indexKey(index, before) : null;
+      const newKey = row && indexKey(index, row);
+      if (oldKey !== null && oldKey !== newKey) unfile(buckets, oldKey, id);
+      if (row && newKey !== null) file(buckets, newKey, row);
+    }
+  }
+
+  apply(changes: readonly Change[]): void {
+    for (const { table, id, row } of changes) this.set(table, id, row);
+  }
+
+  private shelf(table: Table): Shelf {
+    return (this.shelves[table] ??= { rows: new Map(), indexes: [] });
+  }
+
+  private buckets(index: IndexName): Buckets {
+    const { rows, indexes } = this.shelf(INDEXES[index].table);
+    const built = indexes.find(([name]) => name === index);
+    if (built) return built[1];
+    const buckets: Buckets = new Map();
+    rows.forEach((row) => {
+      const key = indexKey(index, row);
+      if (key !== null) file(buckets, key, row);
+    });
+    indexes.push([index, buckets]);
+    return buckets;
+  }
+}
