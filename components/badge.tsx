@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, space, type Tone, tones } from '@/lib/theme';
+
+import { Text } from './text';
+
+export type BadgeProps = { label: string; tone?: Tone; icon?: LucideIcon };
+
+export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps): ReactNode {
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      {Icon && <Icon size={14} color={tones[tone].ink} strokeWidth={2.5} />}
+      <Text variant="badge" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radii.badge,
+  },
+  label: { flexShrink: 1 },
+});

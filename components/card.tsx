@@ -1,0 +1,112 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors, pressedLook, radii, shadows, space, type Tone, tones } from '@/lib/theme';
+
+import { Badge, type BadgeProps } from './badge';
+import { Text } from './text';
+
+type Props = {
+  /** A barcode, SKU, bin code or order number, set upright above the title. */
+  code?: string;
+  title?: string;
+  detail?: string;
+  location?: string;
+  badge?: BadgeProps | BadgeProps[];
+  /** The stripe. Follows the first badge unless given. */
+  tone?: Tone;
+  /** A large number at the right, with a word beneath. */
+  figure?: { value: string | number; caption?: string };
+  /** The trailing icon. A card that can be pressed shows a chevron unless given. */
+  icon?: LucideIcon;
+  onPress?: () => void;
+  children?: ReactNode;
+  /** Buttons go here, outside the part that can be pressed. */
+  actions?: ReactNode;
+  testID?: string;
+};
+
+export function Card(props: Props): ReactNode {
+  const { code, title, detail, location, figure, onPress, children, actions } = props;
+  const badges = [props.badge ?? []].flat();
+  const tone = tones[props.tone ?? badges[0]?.tone ?? 'info'];
+  const Icon = props.icon ?? (onPress && ChevronRight);
+  const face = (
+    <>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          {code ? <Text variant="code">{code}</Text> : null}
+          {title ? <Text variant="title">{title}</Text> : null}
+          {detail ? <Text variant="small">{detail}</Text> : null}
+          {location ? (
+            <View style={styles.location}>
+              <MapPin size={16} color={colors.navy} />
+              <Text variant="code" style={styles.words}>
+                {location}
+              </Text>
+            </View>
+          ) : null}
+          {badges.length > 0 && (
+            <View style={styles.badges}>
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </View>
+          )}
+        </View>
+        {figure && (
+          <View style={styles.figure}>
+            <Text variant="quantity">{figure.value.toLocaleString()}</Text>
+            {figure.caption ? <Text variant="small">{figure.caption}</Text> : null}
+          </View>
+        )}
+        {Icon && <Icon size={24} color={props.icon ? tone.ink : colors.navy} />}
+      </View>
+      {children}
+    </>
+  );
+  return (
+    <View style={[styles.surface, styles.card]} testID={props.testID}>
+      <View style={[styles.stripe, { backgroundColor: tone.stripe }]} />
+      <View style={styles.body}>
+        {onPress ? (
+          <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.face, pressed && pressedLook]}>
+            {face}
+          </Pressable>
+        ) : (
+          <View style={styles.face}>{face}</View>
+        )}
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+/** A plain white card for content of any shape. */
+export function Panel({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactNode {
+  return <View style={[styles.surface, styles.panel, style]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  surface: {
+    backgroundColor: colors.white,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    ...shadows.light,
+  },
+  card: { flexDirection: 'row', overflow: 'hidden' },
+  panel: { padding: space.lg, gap: space.md },
+  stripe: { width: 8 },
+  body: { flex: 1 },
+  face: { padding: space.lg, gap: space.sm, outlineOffset: -4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, gap: 2 },
+  location: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  figure: { alignItems: 'flex-end', maxWidth: '50%' },
+  actions: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
+});

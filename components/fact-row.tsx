@@ -1,0 +1,66 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, pressedLook, radii, sizes, space } from '@/lib/theme';
+
+import { Text } from './text';
+
+type Props = {
+  label: string;
+  /** Words, a number, or a part such as a Badge. Nothing shows as a dash. */
+  value: ReactNode;
+  code?: boolean;
+  onPress?: () => void;
+};
+
+export function FactRow({ label, value, code, onPress }: Props): ReactNode {
+  const shown = value === null || value === undefined || value === '' ? '–' : value;
+  const face = (
+    <>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.value}>
+        {typeof shown === 'string' || typeof shown === 'number' ? (
+          <Text variant={code || typeof shown === 'number' ? 'code' : 'strong'} style={styles.words}>
+            {shown.toLocaleString()}
+          </Text>
+        ) : (
+          <View>{shown}</View>
+        )}
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{face}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && pressedLook]}>
+      {face}
+      <ChevronRight size={20} color={colors.navy} />
+    </Pressable>
+  );
+}
+
+/** Keeps a run of fact rows close together. */
+export function Facts({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.facts}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.sm },
+  row: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.white,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  label: { maxWidth: '45%' },
+  value: { flex: 1, alignItems: 'flex-end' },
+  words: { textAlign: 'right', maxWidth: '100%' },
+});

@@ -1,0 +1,34 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+
+import { colors } from '@/lib/theme';
+
+/** How many overlays enclose a part. Scans go to the deepest one. */
+export const OverlayDepth = createContext(0);
+
+type Props = { label: string; onClose: () => void; style: ViewStyle; children: ReactNode };
+
+/** The dimmed layer beneath a sheet, dialog or drawer. A tap on it, Back or Escape closes it. */
+export function Overlay({ label, onClose, style, children }: Props): ReactNode {
+  const depth = useContext(OverlayDepth);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
+        <OverlayDepth value={depth + 1}>{children}</OverlayDepth>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: colors.scrim },
+});

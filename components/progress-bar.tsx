@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, type Tone, tones } from '@/lib/theme';
+
+type Props = { label: string; value: number; max: number; tone?: Tone };
+
+export function ProgressBar({ label, value, max, tone }: Props): ReactNode {
+  const share = max > 0 ? Math.min(1, Math.max(0, value / max)) : 0;
+  const fill = tones[tone ?? (share === 1 ? 'success' : 'info')].stripe;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.floor(share * 100)}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: fill }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, alignSelf: 'stretch', borderRadius: radii.pill, backgroundColor: colors.disabled },
+  fill: { height: 8, borderRadius: radii.pill },
+});

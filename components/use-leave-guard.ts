@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useCloseWarning } from '@/lib/device/page';
+
+import { confirm } from './confirm';
+
+/** Asks before a screen with unsaved typing is left. After a save, navigate inside the returned `leave`. */
+export function useLeaveGuard(unsaved: boolean): (navigate: () => void) => void {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  useCloseWarning(unsaved);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const mayLeave =
+      saved.current ||
+      (await confirm({
+        title: 'Leave without saving?',
+        message: 'What you typed here will be lost.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        danger: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return (navigate) => {
+    saved.current = true;
+    navigate();
+  };
+}
