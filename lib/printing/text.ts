@@ -55,14 +55,14 @@ function fittingLength(text: string, font: Font, width: number): number {
   return length;
 }
 
-/** Takes one line off a text: up to a space or a late hyphen where there is one, else up to the edge. */
+/** Takes one line off a text: up to a space or a late hyphen or comma where there is one, else up to the edge. */
 function takeLine(text: string, font: Font, width: number): [line: string, rest: string] {
   let end = fittingLength(text, font, width);
   if (end < text.length) {
     const space = text.lastIndexOf(' ', end);
-    const hyphen = text.lastIndexOf('-', end - 1) + 1;
+    const mark = Math.max(text.lastIndexOf('-', end - 1), text.lastIndexOf(',', end - 1)) + 1;
     if (space > 0) end = space;
-    else if (hyphen > end * 0.7) end = hyphen;
+    else if (mark > end * 0.65) end = mark;
   }
   return [text.slice(0, end), text.slice(end).trimStart()];
 }
