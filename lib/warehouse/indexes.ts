@@ -53,6 +53,7 @@ export const INDEXES = {
   packsBySoLine: index('packs', (pack) => pack.soLineId),
   packsToLabel: list('packs', (pack) => isOnHand(pack) && pack.labelSentAt === null),
   salesOrdersByStatus: index('salesOrders', (order) => order.status),
+  cancelledOrdersWithPacks: list('salesOrders', (order) => order.status === 'cancelled' && order.packCount > 0),
   dispatchesAwaitingFile: list('dispatches', (dispatch) => dispatch.revisions.some(({ fileKey }) => !fileKey)),
 };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MOVEMENT_TYPES } from './entries';
 import { id, time } from './fields';
-import type { Movement, RowsByTable, Table, Tables, User } from './records';
+import type { Movement, Role, RowsByTable, Table, Tables, User } from './records';
 import type { RefusalCode } from './refusal';
 
 /** `epoch` is drawn anew at each restore. */
@@ -47,6 +47,8 @@ export type Answer =
 export const pullQuerySchema = z.object({
   since: z.string().max(200).optional(),
   wait: z.coerce.number().min(0).max(10).default(0),
+  /** About the most records that a page holds. */
+  limit: z.coerce.number().int().min(1).optional(),
   /** Asks for `answered`. */
   deviceId: z
     .string()
@@ -62,6 +64,8 @@ export interface PullPage {
   answered: string[];
   /** On a first pull's pages: history at or below this sequence was left out. 0 if nothing was. */
   floor?: number;
+  /** The role that the page was filtered for. A device starts afresh when it changes. */
+  role: Role;
   cursor: string;
   more: boolean;
 }

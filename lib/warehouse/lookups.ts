@@ -1,0 +1,51 @@
+import type { Records } from './indexes';
+import type { POLine, SOLine, Table, Tables } from './records';
+import { refuse } from './refusal';
+
+export const NOUNS: Record<Table, string> = {
+  users: 'user',
+  organisations: 'organisation',
+  logos: 'logo',
+  products: 'product',
+  bins: 'bin',
+  purchaseOrders: 'purchase order',
+  poLines: 'purchase order line',
+  receipts: 'receipt',
+  packs: 'pack',
+  salesOrders: 'sales order',
+  soLines: 'sales order line',
+  pickSessions: 'pick session',
+  dispatches: 'shipment',
+  movements: 'Movement',
+  rejections: 'rejected action',
+};
+
+/** The record, or a refusal that says it is missing. */
+export function need<T extends Table>(records: Records, table: T, id: string | null | undefined): Tables[T] {
+  return (id ? records.get(table, id) : undefined) ?? refuse('not_found', `That ${NOUNS[table]} does not exist.`);
+}
+
+export function skuOf(records: Records, productId: string): string {
+  return records.get('products', productId)?.sku ?? 'an unknown product';
+}
+
+export function binCodeOf(records: Records, binId: string | null): string {
+  return (binId && records.get('bins', binId)?.code) ?? 'no bin';
+}
+
+export function userNameOf(records: Records, userId: string): string {
+  return records.get('users', userId)?.displayName ?? 'Unknown user';
+}
+
+/** Two admins may add a line at the same position offline, so the id breaks ties. */
+function inOrder<Line extends POLine | SOLine>(lines: Line[]): Line[] {
+  return lines.sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
+}
+
+export function poLinesOf(records: Records, poId: string): POLine[] {
+  return inOrder(records.find('poLinesByOrder', poId));
+}
+
+export function soLinesOf(records: Records, soId: string): SOLine[] {
+  return inOrder(records.find('soLinesByOrder', soId));
+}
