@@ -1,0 +1,81 @@
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import { checked } from '@/lib/warehouse/fields';
+import type { MovementFilter, MovementPage } from '@/lib/warehouse/protocol';
+import { matchesFilter } from '@/lib/warehouse/movement-filter';
+import type { Movement } from '@/lib/warehouse/records';
+import { chunks } from '@/server/database/chunks';
+import { parseRows } from '@/server/database/read-records';
+import type { Queries } from '@/server/database/schema';
+import { readHead, type Warehouse } from '@/server/warehouse';
+import { bucketOf, keyOf } from './keys';
+
+const beforeSchema = z.string().regex(/^\d{1,15}$/, 'before: Not a value that `next` gave.');
+
+/** Holds when any of its columns passes the test. */
+interface Condition {
+  columns: string[];
+  test(column: RawBuilder<unknown>): RawBuilder<boolean>;
+}
+
+/** The likely narrowest comes first. */
+function conditionsOf({ packId, productId, binId, type, from, to }: MovementFilter): Condition[] {
+  const is = (columns: string[], text?: string): Condition[] =>
+    text ? [{ columns, test: (column) => sql`${column} = ${keyOf(text)}` }] : [];
+  const start = from ? Date.parse(from) : Number.MIN_SAFE_INTEGER;
+  const end = to ? Date.parse(to) : Number.MAX_SAFE_INTEGER;
+  const during: Condition = { columns: ['at'], test: (at) => sql`${at} >= ${start} and ${at} < ${end}` };
+  return [
+    ...is(['pack', 'child'], packId),
+    ...is(['product'], productId),
+    ...is(['fromBin', 'toBin'], binId),
+    ...(from || to ? [during] : []),
+    ...is(['type'], type),
+  ];
+}
+
+type Found = { seq: number; json: string };
+
+async function newest(queries: Queries, filter: MovementFilter, before: number, count: number): Promise<Found[]> {
+  const movements = queries.selectFrom('movements').select(['seq', 'json']).limit(count);
+  const [leading, ...others] = conditionsOf(filter);
+  if (!leading) return movements.where('seq', '<', before).orderBy('seq', 'desc').execute();
+
+  // A "+" keeps the planner from choosing that column's index over the leading one.
+  const rest = others.map(({ columns, test }) => columns.map((column) => test(sql`+${sql.ref(column)}`)));
+  const buckets = Array.from({ length: bucketOf(before) + 1 }, (_, bucket) => bucket);
+  const narrowed = rest
+    .reduce((query, any) => query.where(({ or }) => or(any)), movements)
+    .where(sql<boolean>`bucket in (${sql.raw(buckets.join())}) and +seq < ${before}`)
+    .orderBy('bucket', 'desc')
+    .orderBy('seq', 'desc');
+  const found = new Map<number, Found>();
+  for (const column of leading.columns) {
+    for (const row of await narrowed.where(leading.test(sql.ref(column))).execute()) found.set(row.seq, row);
+  }
+  return [...found.values()].sort((a, b) => b.seq - a.seq).slice(0, count);
+}
+
+async function barcodesOf(queries: Queries, movements: Movement[]): Promise<Record<string, string>> {
+  const named = movements.flatMap(({ type, packId, refId }) => (type === 'split' && refId ? [packId, refId] : packId));
+  const barcodes: Record<string, string> = {};
+  for (const ids of chunks([...new Set(named)])) {
+    const packs = await queries.selectFrom('packs').select(['id', 'packByBarcode']).where('id', 'in', ids).execute();
+    for (const { id, packByBarcode } of packs) barcodes[id] = packByBarcode as string;
+  }
+  return barcodes;
+}
+
+export async function searchMovements(
+  { queries }: Warehouse,
+  { before, limit, ...filter }: MovementFilter & { before?: string; limit: number },
+): Promise<MovementPage> {
+  const end = (await readHead(queries)).seq + 1;
+  const below = before ? Math.min(end, Number(checked(beforeSchema, before, 'before'))) : end;
+  const found = await newest(queries, filter, below, limit + 1);
+  const page = found.slice(0, limit);
+  // Two ids can share a hash.
+  const movements = parseRows<Movement>(page).filter((movement) => matchesFilter(movement, filter));
+  const next = found.length > limit ? String(page.at(-1)?.seq) : null;
+  return { movements, barcodes: await barcodesOf(queries, movements), next };
+}

@@ -1,0 +1,79 @@
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { editEntrySchema, movementEntrySchema } from '@/lib/warehouse/entries';
+import { FIELDS, id } from '@/lib/warehouse/fields';
+import { LIMITS } from '@/lib/warehouse/limits';
+import { pullQuerySchema, WAREHOUSE_HEADER } from '@/lib/warehouse/protocol';
+import { TABLES } from '@/lib/warehouse/records';
+import { figure } from '@/lib/warehouse/wording';
+import { RequestError } from '@/server/errors';
+import { listsSchema } from '@/server/http/answer-schemas';
+import type { Routes } from '@/server/http/routing';
+import { ChangeWatch } from '@/server/sync/change-watch';
+import { pull } from '@/server/sync/pull';
+import { push } from '@/server/sync/push';
+
+/** All that is asked of a push as a whole. The rules check each action by itself, so that a bad one blocks no other. */
+const anyEntries = z.custom(
+  (body) => Array.isArray(body) && body.every((entry) => typeof entry === 'object' && entry !== null),
+  'Must be an array of entries, each an object.',
+);
+
+const answerSchema = z.object({
+  id: z.string().nullable(),
+  status: z.enum(['applied', 'rejected']),
+  reason: z.string().optional(),
+  message: z.string().optional(),
+});
+
+const pageSchema = z.object({
+  changes: listsSchema,
+  deleted: z.array(z.object({ table: z.enum(TABLES), id })),
+  answered: z.array(id),
+  floor: z.int().optional(),
+  role: FIELDS.users.shape.role,
+  cursor: z.string(),
+  more: z.boolean(),
+});
+
+export const syncRoutes: Routes = async (app, { warehouse }) => {
+  const watch = new ChangeWatch(warehouse);
+  app.addHook('preClose', async () => watch.stop());
+
+  app.post(
+    '/sync/push',
+    {
+      bodyLimit: LIMITS.pushBytes,
+      validatorCompiler: (route) => validatorCompiler({ ...route, schema: anyEntries }),
+      schema: {
+        summary: 'Apply Movements and edits, in order',
+        body: z.array(z.union([movementEntrySchema, editEntrySchema])).max(LIMITS.pushEntries),
+        response: { 200: z.array(answerSchema) },
+      },
+    },
+    async ({ caller, body, headers, log }) => {
+      if (body.length > LIMITS.pushEntries) {
+        throw new RequestError(413, 'too_large', `A push can have at most ${figure(LIMITS.pushEntries)} entries.`);
+      }
+      return push(warehouse, caller, body, {
+        identity: headers[WAREHOUSE_HEADER] as string | undefined,
+        onFault: (err) => log.error({ err }, 'An action could not be saved, and was rejected'),
+      });
+    },
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      schema: {
+        summary: 'The records that changed since a cursor',
+        querystring: pullQuerySchema,
+        response: { 200: pageSchema as z.ZodType },
+      },
+    },
+    async ({ caller, query }, reply) => {
+      const page = await pull(warehouse, caller, query, watch);
+      return reply.type('application/json').send(page);
+    },
+  );
+};
