@@ -15,6 +15,8 @@ export interface DeliveredLine {
   poLineId: string;
   /** Empty if all was refused. The first row's pack size is remembered for the product. */
   rows: CartonRow[];
+  /** Nobody gave the pack size, so it is not remembered. */
+  packSizeAssumed?: boolean;
   /** Damaged units, which make no stock and stay outstanding. */
   refused?: { qty: number; reason: string } | null;
 }
@@ -63,8 +65,8 @@ function makePacks(scene: Scene, receiptId: string, arrivals: Arrival[]): Receiv
 export function receiveDelivery({ poId, lines, deliveryNote = null, ...delivery }: Delivery): Action<Received> {
   return (scene) => {
     const receiptId = delivery.receiptId ?? scene.newId();
-    const packSizes = lines.flatMap(({ poLineId, rows }) =>
-      rows.slice(0, 1).map(({ packSize }) => ({ poLineId, packSize })),
+    const packSizes = lines.flatMap(({ poLineId, rows, packSizeAssumed }) =>
+      rows.slice(0, packSizeAssumed ? 0 : 1).map(({ packSize }) => ({ poLineId, packSize })),
     );
     const refused = lines.flatMap(({ poLineId, refused }) => (refused ? { poLineId, ...refused } : []));
     scene.edit({ kind: 'receipt', receiptId, poId, deliveryNote, packSizes, refused });
