@@ -1,0 +1,135 @@
+import { changesIn } from '@/lib/sync/puller';
+import type {
+  ArchivePage,
+  ArchiveSearch,
+  ArchiveTable,
+  Family,
+  MovementFilter,
+  MovementPage,
+} from '@/lib/warehouse/protocol';
+import type { Movement, Tables } from '@/lib/warehouse/records';
+import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useHistoryComplete, useRecords } from './records';
+import { runningDevice, useLive } from './running-device';
+import { callServer, ServerError } from './server-calls';
+
+const EXPORT_PAGE = 5000;
+
+export interface Older {
+  loading: boolean;
+  /** The device lacks older rows and the server could not be asked, so the list should say that it is incomplete. */
+  offline: boolean;
+  /** Null at the end. It fits ListScreen's `more`. */
+  more: { onLoad(): void; loading: boolean } | null;
+}
+
+type Query = ArchiveSearch | MovementFilter;
+
+/** Asks again when the connection comes back. */
+function useRetryOnline(failed: boolean, retry: () => unknown): void {
+  const online = useLive((state) => state.status.online);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a failure while online must not start a loop
+  useEffect(() => void (online && failed && retry()), [online]);
+}
+
+function usePages<P extends { next: string | null }>(
+  path: string,
+  query: Query,
+  wanted: boolean,
+): Older & { pages: P[] | undefined } {
+  const enabled = !useHistoryComplete() && wanted;
+  const { data, isLoading, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: [path, query],
+    queryFn: ({ pageParam }) => callServer<P>('GET', path, { query: { ...query, before: pageParam } }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next,
+    enabled,
+  });
+  useRetryOnline(enabled && isError, refetch);
+  const onLoad = (): void => void fetchNextPage({ cancelRefetch: false });
+  return {
+    pages: enabled ? data?.pages : undefined,
+    loading: isLoading,
+    offline: enabled && isError,
+    more: enabled && hasNextPage ? { onLoad, loading: isFetchingNextPage } : null,
+  };
+}
+
+/** The server's matches of every age, newest first. It is not asked, and there are none, while the device holds all history. */
+export function useOlder<T extends ArchiveTable>(
+  table: T,
+  search: ArchiveSearch,
+  wanted = true,
+): Older & { rows: Tables[T][] } {
+  const { pages, ...state } = usePages<ArchivePage<T>>(`/archive/${table}`, search, wanted);
+  return { ...state, rows: useMemo(() => pages?.flatMap((page) => page.rows) ?? [], [pages]) };
+}
+
+type Movements = Omit<MovementPage, 'next'>;
+
+function joined(pages: MovementPage[]): Movements {
+  return {
+    movements: pages.flatMap((page): Movement[] => page.movements),
+    barcodes: Object.assign({}, ...pages.map((page) => page.barcodes)) as Movements['barcodes'],
+  };
+}
+
+/** As `useOlder`, for Movements. */
+export function useOlderMovements(filter: MovementFilter, wanted = true): Older & Movements {
+  const { pages, ...state } = usePages<MovementPage>('/movements', filter, wanted);
+  return { ...state, ...useMemo(() => joined(pages ?? []), [pages]) };
+}
+
+/** Hands over every page of a search in turn, for an export or a total. Throws if the server cannot be asked. */
+export async function readAllPages<P extends { next: string | null }>(
+  path: string,
+  query: Query,
+  onPage: (page: P) => void,
+): Promise<void> {
+  let before: string | null = null;
+  do {
+    const page: P = await callServer<P>('GET', path, { query: { ...query, before, limit: EXPORT_PAGE } });
+    onPage(page);
+    before = page.next;
+  } while (before);
+}
+
+/** Lends the store a record that it has dropped, with all that its screen shows. False if the server has none either. */
+export async function borrowRecord(table: ArchiveTable, idOrBarcode: string): Promise<boolean> {
+  try {
+    const family = await callServer<Family>('GET', `/archive/${table}/${encodeURIComponent(idOrBarcode)}`);
+    const { store } = runningDevice();
+    await store.historyLoad;
+    store.borrow(changesIn(family));
+    return true;
+  } catch (error) {
+    if (error instanceof ServerError && error.status === 404) return false;
+    throw error;
+  }
+}
+
+/**
+ * While the device lacks older history, borrows the record and its family. Read them with `useRecords` as usual.
+ * `loading` and `offline` are true only while the record itself is missing.
+ */
+export function useFetched(
+  table: ArchiveTable,
+  idOrBarcode: string | null | undefined,
+): { loading: boolean; offline: boolean } {
+  const key = idOrBarcode ?? '';
+  const held = useRecords(
+    (records) => !!records.get(table, key) || resolveBarcode(records, key).kind !== 'unknown',
+    [table, key],
+  );
+  const floor = useLive(({ device }) => device?.store.replica.position?.floor);
+  const enabled = !useHistoryComplete() && key !== '';
+  const { isFetching, isError, refetch } = useQuery({
+    queryKey: ['borrowed', table, key, floor],
+    queryFn: () => borrowRecord(table, key),
+    enabled,
+  });
+  useRetryOnline(enabled && isError, refetch);
+  return { loading: !held && isFetching, offline: !held && enabled && isError };
+}

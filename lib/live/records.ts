@@ -1,0 +1,48 @@
+import { refusal } from '@/lib/store/store';
+import type { Action } from '@/lib/warehouse/actions/scene';
+import type { Holdings } from '@/lib/warehouse/indexes';
+import { MemoryRecords } from '@/lib/warehouse/memory-records';
+import type { Outcome } from '@/lib/warehouse/refusal';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useCallback, useContext, useMemo, useSyncExternalStore, type DependencyList } from 'react';
+import { useLive } from './running-device';
+
+const NOTHING = new MemoryRecords();
+
+/** They change in place: read what you need, and do not keep them across an await. */
+export function currentRecords(): Holdings {
+  return useLive.getState().device?.store.records ?? NOTHING;
+}
+
+function recordsVersion(): number {
+  return useLive.getState().recordsVersion;
+}
+
+/** Selects again after each change to the records. A screen that is out of sight catches up when it comes back. */
+export function useRecords<T>(select: (records: Holdings) => T, deps: DependencyList): T {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stopHearing = useLive.subscribe(() => (navigation?.isFocused() ?? true) && notify());
+      const stopWatching = navigation?.addListener('focus', notify);
+      return () => {
+        stopHearing();
+        stopWatching?.();
+      };
+    },
+    [navigation],
+  );
+  const version = useSyncExternalStore(subscribe, recordsVersion);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the linter checks `deps` against `select` at each caller
+  return useMemo(() => select(currentRecords()), [version, ...deps]);
+}
+
+/** Resolves once the action is in the journal. A failed write is a refusal with the code 'not_saved'. */
+export async function perform<T>(action: Action<T>): Promise<Outcome<T>> {
+  return useLive.getState().device?.store.perform(action) ?? refusal('not_saved', 'Not saved: the app is not open.');
+}
+
+/** False if the device lacks older history, which the server then has to be asked for. */
+export function useHistoryComplete(): boolean {
+  return useLive(({ device }) => !!device?.store.replica.historyLoaded && !device.store.replica.position?.floor);
+}

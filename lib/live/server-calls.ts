@@ -1,0 +1,14 @@
+import type { Call } from '@/lib/sync/server-link';
+import { runningDevice } from './running-device';
+
+export { ServerError } from '@/lib/sync/server-link';
+export { queryClient } from './query-client';
+
+/** As the signed-in user. Throws a ServerError whose message is fit to show. */
+export async function callServer<T = unknown>(method: string, path: string, call?: Call): Promise<T> {
+  return runningDevice().link.json<T>(method, path, call);
+}
+
+export async function downloadFile(key: string): Promise<Uint8Array> {
+  return runningDevice().link.bytes(`/files/${key.split('/').map(encodeURIComponent).join('/')}`);
+}
