@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { authenticate, requireAdmin } from '@/server/accounts/tokens';
 import { RequestError } from '@/server/errors';
+import { importRoutes } from '@/server/import/routes';
 import { errorSchema } from './answer-schemas';
 import { authRoutes } from './routes/auth';
 import { fileRoutes } from './routes/files';
@@ -13,7 +14,7 @@ import { syncRoutes } from './routes/sync';
 import { userRoutes } from './routes/users';
 import type { Services } from './routing';
 
-const ROUTES = [serviceRoutes, authRoutes, userRoutes, syncRoutes, fileRoutes, historyRoutes];
+const ROUTES = [serviceRoutes, authRoutes, userRoutes, syncRoutes, fileRoutes, historyRoutes, importRoutes];
 
 /** Registers every route behind the check of its caller. Gives the first segments of their paths. */
 export async function serveApi(app: FastifyInstance, services: Services): Promise<Set<string>> {
