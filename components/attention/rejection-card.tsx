@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { noteHref } from '@/components/shipments/links';
 import { Text } from '@/components/text';
 import { useRecords } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';
@@ -49,7 +50,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNod
               kind="secondary"
               icon={FileText}
               label="Unconfirmed note"
-              onPress={() => router.navigate(`/shipments/${dispatch.dispatchId}/note`)}
+              onPress={() => router.navigate(noteHref(dispatch.dispatchId))}
             />
           )}
           {orderToRaise && (

@@ -4,6 +4,7 @@ import type { Records } from '@/lib/warehouse/indexes';
 import { binCodeOf, need, skuOf, soLinesOf } from '@/lib/warehouse/lookups';
 import type { Bin, Pack, SOLine } from '@/lib/warehouse/records';
 import { refuse } from '@/lib/warehouse/refusal';
+import { refuseAsUsed } from '@/lib/warehouse/rules/packs';
 import { openSessionOf, remaining, requirePickable } from '@/lib/warehouse/rules/picking';
 import { figure } from '@/lib/warehouse/wording';
 import type { Action } from './scene';
@@ -25,7 +26,7 @@ export function countScanError(soId: string, accepted = 0): Action<void> {
 }
 
 /** The order's first unfinished line that the pack, scanned in that bin, can fill. Otherwise a refusal that says why. */
-export function lineForPack(records: Records, soId: string, bin: Bin, pack: Pack): SOLine {
+export function lineForPack(records: Records, soId: string, bin: Bin | undefined, pack: Pack): SOLine {
   requirePickable(need(records, 'salesOrders', soId));
   requireOnHand(pack);
   const sku = skuOf(records, pack.productId);
@@ -33,9 +34,11 @@ export function lineForPack(records: Records, soId: string, bin: Bin, pack: Pack
   if (lines.length === 0) refuse('wrong_product', `Wrong product: ${sku} is not on this order.`);
   if (pack.status === 'picked') refuse('pack_already_used', `Pack already used: ${pack.barcode} is already picked.`);
   if (pack.status === 'received') refuse('wrong_bin', `${pack.barcode} is still in RECEIVING. Put it away first.`);
+  const line = lines.find((line) => remaining(line) > 0) ?? refuse('over_pick', `The order needs no more of ${sku}.`);
+  if (!bin) refuse('wrong_bin', `Scan the bin first. ${pack.barcode} is stored in ${binCodeOf(records, pack.binId)}.`);
   if (pack.binId !== bin.id)
     refuse('wrong_bin', `${pack.barcode} is stored in ${binCodeOf(records, pack.binId)}, not ${bin.code}.`);
-  return lines.find((line) => remaining(line) > 0) ?? refuse('over_pick', `The order needs no more of ${sku}.`);
+  return line;
 }
 
 export function suggestedQuantity(line: SOLine, pack: Pack): number {
@@ -62,6 +65,8 @@ const pickedQuantity = quantity('Quantity');
 
 export function pickPack({ line, pack, qty, scans = 2 }: PickRequest): Action<Picked> {
   return (scene) => {
+    const now = need(scene.records, 'packs', pack.id);
+    if (now.lastMovementId !== pack.lastMovementId) refuseAsUsed(now);
     if (checked(pickedQuantity, qty, 'qty') > pack.qty)
       refuse('over_pick', `${pack.barcode} holds only ${figure(pack.qty)}.`, 'qty');
     scene.edit({ kind: 'pickScans', soId: line.soId, accepted: scans, errors: 0 });

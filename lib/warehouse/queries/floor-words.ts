@@ -26,8 +26,9 @@ export function whereabouts(records: Records, pack: Pack): string {
 
 /** Refuses a code that is not what the step asks for. `wanted` is "a pack" or "a bin". */
 export function refuseScan(scanned: Scanned, wanted: string): never {
-  if (scanned.kind !== 'unknown') refuse('invalid', `That is ${describeScanned(scanned)}. Scan ${wanted}.`);
+  if (scanned.kind !== 'unknown' || scanned.gs1Fault)
+    refuse('invalid', `That is ${describeScanned(scanned)}. Scan ${wanted}.`);
   if (scanned.serial?.startsWith('PK'))
-    refuse('unknown_barcode', `Unknown pack ${scanned.serial}. If it is new, wait until both devices have synced.`);
+    refuse('wrong_pack', `Unknown pack ${scanned.serial}. If it is new, wait until both devices have synced.`);
   return refuse('unknown_barcode', `Unknown barcode “${scanned.text.slice(0, 60)}”. Scan ${wanted}.`);
 }

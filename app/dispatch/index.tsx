@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+
+import { OrderList } from '@/components/floor/order-list';
+import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
+
+const TO_DISPATCH: SalesOrderStatus[] = ['picked'];
+
+async function verify({ id }: SalesOrder): Promise<void> {
+  router.navigate(`/dispatch/${id}`);
+}
+
+export default function DispatchListScreen(): ReactNode {
+  return (
+    <OrderList
+      title="Dispatch"
+      statuses={TO_DISPATCH}
+      onOpen={verify}
+      empty={{
+        icon: Truck,
+        title: 'Nothing to dispatch',
+        message: 'An order appears here once it is picked.',
+        action: { label: 'Shipments', onPress: () => router.navigate('/shipments') },
+      }}
+    />
+  );
+}

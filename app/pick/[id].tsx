@@ -1,0 +1,79 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+
+import { OrderWarning } from '@/components/attention/order-warning';
+import { Button } from '@/components/button';
+import { isOnTheFloor, OrderGone } from '@/components/floor/order-gone';
+import { PickLine } from '@/components/floor/pick-line';
+import { PickResultNotice, SplitLabelsButton } from '@/components/floor/pick-result';
+import { QuantityStep } from '@/components/floor/quantity-step';
+import { ShortRelease } from '@/components/floor/short-release';
+import { usePick } from '@/components/floor/use-pick';
+import { ListScreen } from '@/components/list-screen';
+import { Notice } from '@/components/notice';
+import { Scanner } from '@/components/scanner/scanner';
+import { SectionHeading } from '@/components/section-heading';
+import { useRecords } from '@/lib/live/records';
+import { linesInWorkOrder } from '@/lib/warehouse/queries/pick-task';
+import type { SalesOrder } from '@/lib/warehouse/records';
+import { remaining } from '@/lib/warehouse/rules/picking';
+import { counted, figure } from '@/lib/warehouse/wording';
+
+export default function PickTaskScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const order = useRecords((records) => records.get('salesOrders', id), [id]);
+  return isOnTheFloor(order) ? (
+    <PickTask key={id} order={order} />
+  ) : (
+    <OrderGone title="Pick" order={order} list="/pick" />
+  );
+}
+
+function PickTask({ order }: { order: SalesOrder }): ReactNode {
+  const steps = usePick(order.id);
+  const { bin, taking, result } = steps;
+  const binId = bin?.id ?? null;
+  const lines = useRecords((records) => linesInWorkOrder(records, order.id, binId), [order.id, binId]);
+  const focused = useIsFocused();
+  const picking = order.status !== 'picked';
+  const released = order.releasedShortReason !== null;
+  const done = lines.filter((line) => remaining(line) === 0).length;
+
+  return (
+    <ListScreen
+      title={order.number}
+      back="/pick"
+      sync
+      keepAwake
+      items={lines}
+      keyOf={(line) => line.id}
+      renderItem={(line) => <PickLine line={line} binId={binId} picking={picking} />}
+      header={
+        <>
+          <OrderWarning orderId={order.id} />
+          {picking && <Scanner prompt={bin ? `Scan a pack in ${bin.code}` : 'Scan a bin'} onScan={steps.onScan} />}
+          {taking && focused && <QuantityStep taking={taking} steps={steps} />}
+          {result && <PickResultNotice result={result} />}
+          {released && <ShortRelease order={order} />}
+          {!picking && !released && (
+            <Notice title="Order picked" message={`Take ${counted(order.packCount, 'pack')} to dispatch.`} />
+          )}
+          <SectionHeading title={order.customer} note={`${figure(done)} of ${counted(lines.length, 'line')} done`} />
+        </>
+      }
+      after={
+        <>
+          <SplitLabelsButton soId={order.id} />
+          {order.packCount > 0 && (
+            <Button compact kind="secondary" label="Put a pack back" onPress={() => router.navigate('/put-away')} />
+          )}
+          {!released && <ShortRelease order={order} />}
+        </>
+      }
+      footer={
+        !picking && <Button icon={Truck} label="Verify" onPress={() => router.replace(`/dispatch/${order.id}`)} />
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactNode } from 'react';
+
+import { OrderList } from '@/components/floor/order-list';
+import { toast } from '@/components/toast';
+import { perform } from '@/lib/live/records';
+import { startPick } from '@/lib/warehouse/actions/picking';
+import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
+
+const TO_PICK: SalesOrderStatus[] = ['open', 'picking'];
+
+async function startOrResume({ id }: SalesOrder): Promise<void> {
+  const outcome = await perform(startPick(id));
+  if (outcome.ok) router.navigate(`/pick/${id}`);
+  else toast(outcome.refusal.message, 'danger');
+}
+
+export default function PickListScreen(): ReactNode {
+  return (
+    <OrderList
+      title="Pick"
+      statuses={TO_PICK}
+      onOpen={startOrResume}
+      empty={{
+        icon: ShoppingBasket,
+        title: 'No open sales orders',
+        message: 'An order appears here as soon as an administrator enters it.',
+      }}
+    />
+  );
+}

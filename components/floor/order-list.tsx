@@ -1,0 +1,65 @@
+import { memo, type ReactNode, useState } from 'react';
+
+import type { BadgeProps } from '@/components/badge';
+import { Card } from '@/components/card';
+import { ListScreen } from '@/components/list-screen';
+import { ProgressBar } from '@/components/progress-bar';
+import type { EmptyStateProps } from '@/components/states';
+import { useSinglePress } from '@/components/use-single-press';
+import { useRecords } from '@/lib/live/records';
+import { dayInWords } from '@/lib/warehouse/days';
+import { salesOrdersWith } from '@/lib/warehouse/queries/pick-task';
+import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
+import { remaining } from '@/lib/warehouse/rules/picking';
+import { matching } from '@/lib/warehouse/search';
+import { SALES_ORDER_STATUSES } from '@/lib/warehouse/statuses';
+import { counted } from '@/lib/warehouse/wording';
+
+type Open = (order: SalesOrder) => Promise<void>;
+type Props = { title: string; statuses: SalesOrderStatus[]; empty: EmptyStateProps; onOpen: Open };
+
+/** The sales orders that wait for one job, oldest first. */
+export function OrderList({ title, statuses, empty, onOpen }: Props): ReactNode {
+  const [search, setSearch] = useState('');
+  const orders = useRecords((records) => salesOrdersWith(records, statuses), [statuses]);
+  return (
+    <ListScreen
+      title={title}
+      sync
+      keepAwake
+      search={
+        orders.length > 0 || search ? { label: 'Order or customer', value: search, onChange: setSearch } : undefined
+      }
+      items={matching('salesOrders', orders, search)}
+      keyOf={(order) => order.id}
+      renderItem={(order) => <OrderCard order={order} onOpen={onOpen} />}
+      empty={empty}
+    />
+  );
+}
+
+const OrderCard = memo(function OrderCard({ order, onOpen }: { order: SalesOrder; onOpen: Open }): ReactNode {
+  const lines = useRecords((records) => records.find('soLinesByOrder', order.id), [order.id]);
+  const rejected = useRecords((records) => records.count('openRejectionsByOrder', order.id) > 0, [order.id]);
+  const { press } = useSinglePress(() => onOpen(order));
+  const done = lines.filter((line) => remaining(line) === 0).length;
+  const badges: BadgeProps[] = [SALES_ORDER_STATUSES[order.status]];
+  if (order.releasedShortReason !== null) badges.push({ label: 'Released short', tone: 'warning' });
+  if (rejected) badges.push({ label: 'Needs attention', tone: 'danger' });
+  const size =
+    order.status === 'picked'
+      ? counted(order.packCount, 'pack')
+      : `${order.status === 'picking' ? `${done} of ` : ''}${counted(lines.length, 'line')}`;
+  return (
+    <Card
+      code={order.number}
+      title={order.customer}
+      detail={`${dayInWords(order.createdAt)} · ${size}`}
+      badge={badges}
+      tone={rejected ? 'danger' : undefined}
+      onPress={press}
+    >
+      {order.status === 'picking' && <ProgressBar label="Lines picked" value={done} max={lines.length} />}
+    </Card>
+  );
+});

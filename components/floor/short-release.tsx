@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { askReason } from '@/components/confirm';
+import { Notice } from '@/components/notice';
+import { toast } from '@/components/toast';
+import { perform, useRecords } from '@/lib/live/records';
+import { useUser } from '@/lib/live/session';
+import { orderTheRest, releaseShort, resumePicking } from '@/lib/warehouse/actions/orders';
+import type { Action } from '@/lib/warehouse/actions/scene';
+import type { SalesOrder } from '@/lib/warehouse/records';
+import { restOrderOf } from '@/lib/warehouse/rules/sales-orders';
+
+async function run(action: Action<unknown>): Promise<void> {
+  const outcome = await perform(action);
+  if (!outcome.ok) toast(outcome.refusal.message, 'danger');
+}
+
+/** Says that an order was released short. An admin can release it, order the rest, or take the release back. */
+export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
+  const isAdmin = useUser().role === 'admin';
+  const rest = useRecords((records) => restOrderOf(records, order), [order]);
+
+  async function release(): Promise<void> {
+    const reason = await askReason({
+      title: `Release ${order.number} short?`,
+      message: 'It goes to Dispatch with what is picked. The note shows what was not sent.',
+      confirmLabel: 'Release',
+    });
+    if (reason !== null) await run(releaseShort(order.id, reason));
+  }
+
+  if (order.releasedShortReason === null) {
+    const mayRelease = isAdmin && order.status === 'picking' && order.packCount > 0;
+    return mayRelease && <Button compact kind="secondary" label="Release short" onPress={release} />;
+  }
+  if (order.status === 'cancelled') return null;
+  return (
+    <Notice
+      tone="warning"
+      title={rest ? `Released short. The rest is on ${rest.number}` : 'Released short'}
+      message={order.releasedShortReason}
+    >
+      {isAdmin && !rest && (
+        <Button compact kind="secondary" label="Order the rest" onPress={() => run(orderTheRest(order.id))} />
+      )}
+      {isAdmin && !rest && order.status === 'picked' && (
+        <Button compact kind="secondary" label="Resume picking" onPress={() => run(resumePicking(order.id))} />
+      )}
+    </Notice>
+  );
+}
