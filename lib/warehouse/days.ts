@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Pack } from './records';
@@ -20,4 +21,28 @@ export function timeInWords(time: string): string {
 /** Stock is good through its expiry day. */
 export function isExpired(pack: Pick<Pack, 'expiry'>, today: string): boolean {
   return pack.expiry !== null && pack.expiry < today;
+}
+
+/** Days as YYYY-MM-DD, both included. Null leaves that end open. */
+export interface DayRange {
+  firstDay: string | null;
+  lastDay: string | null;
+}
+
+/** Times in UTC. `from` is included and `to` is not. */
+export interface Span {
+  from?: string;
+  to?: string;
+}
+
+/** From the first day's midnight to the one after the last day, in the device's time zone. */
+export function spanOf({ firstDay, lastDay }: DayRange): Span {
+  return {
+    ...(firstDay && { from: parseISO(firstDay).toISOString() }),
+    ...(lastDay && { to: addDays(parseISO(lastDay), 1).toISOString() }),
+  };
+}
+
+export function isWithin(at: string, { from, to }: Span): boolean {
+  return (from === undefined || at >= from) && (to === undefined || at < to);
 }

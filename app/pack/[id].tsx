@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Printer from 'lucide-react-native/icons/printer';
+import { useMemo, type ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { ListScreen } from '@/components/list-screen';
+import { Notice } from '@/components/notice';
+import { openLabels } from '@/components/printing/open-labels';
+import { HandheldScans } from '@/components/scanner/handheld-scans';
+import { SectionHeading } from '@/components/section-heading';
+import { openScanned } from '@/components/stock/links';
+import { MissingRecord } from '@/components/stock/missing-record';
+import { PackFacts } from '@/components/stock/pack-facts';
+import { useHistory } from '@/components/stock/use-history';
+import { useFetched } from '@/lib/live/older-records';
+import { useRecords } from '@/lib/live/records';
+import { useUser } from '@/lib/live/session';
+import { isOnHand } from '@/lib/warehouse/indexes';
+
+export default function PackScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const admin = useUser().role === 'admin';
+  const fetched = useFetched('packs', id);
+  const pack = useRecords((records) => records.get('packs', id), [id]);
+  const { warning, ...history } = useHistory(useMemo(() => ({ packId: id }), [id]));
+  if (!pack) return <MissingRecord title="Pack" {...fetched} />;
+  return (
+    <ListScreen
+      title="Pack"
+      back="/stock"
+      sync
+      {...history}
+      header={
+        <>
+          {pack.voided && (
+            <Notice tone="danger" title="This label is void" message="Its receipt was undone. Take it off the box." />
+          )}
+          <PackFacts pack={pack} />
+          {isOnHand(pack) && (
+            <Button label="Reprint label" icon={Printer} onPress={() => openLabels({ packIds: [id] })} />
+          )}
+          {admin && !pack.voided && (
+            <Button
+              kind="secondary"
+              label={isOnHand(pack) ? 'Adjust quantity' : 'Bring back into stock'}
+              onPress={() => router.push({ pathname: '/admin/adjust', params: { packId: id } })}
+            />
+          )}
+          <SectionHeading title="History" note="Newest first" />
+          {warning}
+          <HandheldScans onScan={openScanned} />
+        </>
+      }
+    />
+  );
+}
