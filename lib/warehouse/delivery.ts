@@ -21,18 +21,18 @@ const chosenLineSchema = z.object({
   refused: z.object({ qty: count, reason: z.string() }).nullish(),
 });
 
-/** Deliveries that are being put together, by order. The receipt's id is drawn first, so each can book only once. */
-export const deliveryDraftsSchema = z.record(
-  z.string(),
-  z.object({ receiptId: z.string(), deliveryNote: z.string(), lines: z.array(chosenLineSchema) }),
-);
+/** A delivery that is being put together. Its receipt's id is drawn first, so it can book only once. */
+export const deliveryDraftSchema = z.object({
+  receiptId: z.string(),
+  deliveryNote: z.string(),
+  lines: z.array(chosenLineSchema),
+});
 
 export type ChosenLine = z.output<typeof chosenLineSchema>;
-export type DeliveryDrafts = z.output<typeof deliveryDraftsSchema>;
-export type DeliveryDraft = DeliveryDrafts[string];
+export type DeliveryDraft = z.output<typeof deliveryDraftSchema>;
 
 /** The draft's lines by their id. It has none if the app died between booking it and forgetting it. */
-export function chosenLines(records: Records, draft: DeliveryDraft | undefined): Map<string, ChosenLine> {
+export function chosenLines(records: Records, draft: DeliveryDraft | null): Map<string, ChosenLine> {
   if (!draft || records.get('receipts', draft.receiptId)) return new Map();
   const standing = draft.lines.filter(
     ({ poLineId, productId }) => records.get('poLines', poLineId)?.productId === productId,
@@ -49,6 +49,12 @@ export function wholeLine({ line, product }: OrderLine): ChosenLine {
     rows: [{ qty, packSize: product.packSize ?? qty }],
     packSizeAssumed: product.packSize === null,
   };
+}
+
+/** True if a tick would choose the same again, so that taking the line out loses nothing. */
+export function isWholeLine({ rows: [row, ...others], refused }: ChosenLine, { line, product }: OrderLine): boolean {
+  const plain = !refused && others.length === 0 && !row?.lot && !row?.expiry;
+  return plain && row?.qty === outstanding(line) && row.packSize === product.packSize;
 }
 
 export interface LineInDelivery extends OrderLine {

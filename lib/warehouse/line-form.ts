@@ -42,6 +42,11 @@ export function damagedUnits(typed: string): number {
   return damagedQuantity.safeParse(field.typedNumber(typed)).data ?? 0;
 }
 
+/** A quantity of 0 makes sense only when all that came was damaged. */
+function goodRows({ rows, damaged }: LineForm): RowForm[] {
+  return damagedUnits(damaged) > 0 && rows.every(({ qty }) => field.typedNumber(qty) === 0) ? [] : rows;
+}
+
 export const lineFormSchema = typedLine.transform((form, context): CountedLine => {
   function read<T>(schema: z.ZodType<T>, value: unknown, ...path: (string | number)[]): T {
     const result = schema.safeParse(value);
@@ -54,8 +59,7 @@ export const lineFormSchema = typedLine.transform((form, context): CountedLine =
       ? 0
       : read(damagedQuantity, field.typedNumber(form.damaged), 'damaged');
   const refused = damaged > 0 ? { qty: damaged, reason: read(field.reason, form.damageReason, 'damageReason') } : null;
-  const allRefused = refused !== null && form.rows.every(({ qty }) => field.typedNumber(qty) === 0);
-  const rows = (allRefused ? [] : form.rows).map((row, index) => ({
+  const rows = goodRows(form).map((row, index) => ({
     qty: read(receivedQuantity, field.typedNumber(row.qty), 'rows', index, 'qty'),
     packSize: read(packSizeQuantity, field.typedNumber(row.packSize), 'rows', index, 'packSize'),
     lot: read(field.lot, row.lot, 'rows', index, 'lot'),
@@ -65,7 +69,8 @@ export const lineFormSchema = typedLine.transform((form, context): CountedLine =
 });
 
 /** The packs that the form makes so far, or null while a row lacks a sound quantity or pack size. */
-export function rowsSoFar(rows: readonly RowForm[]): CartonRow[] | null {
+export function rowsSoFar(form: LineForm): CartonRow[] | null {
+  const rows = goodRows(form);
   const counted = rows.map((row) => ({ qty: field.typedNumber(row.qty), packSize: field.typedNumber(row.packSize) }));
   const sound = counted.every(
     ({ qty, packSize }) => receivedQuantity.safeParse(qty).success && packSizeQuantity.safeParse(packSize).success,

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { MissingRecord } from '@/components/receiving/missing-record';
+import { ReceiptPacks } from '@/components/receiving/receipt-packs';
+import { useFetched } from '@/lib/live/older-records';
+import { useRecords } from '@/lib/live/records';
+
+export default function ReceiptDetail(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const fetched = useFetched('receipts', id);
+  const receipt = useRecords((records) => records.get('receipts', id), [id]);
+  if (!receipt)
+    return (
+      <MissingRecord noun="Receipt" message="If the server refused it, it is under Needs attention." {...fetched} />
+    );
+  return <ReceiptPacks key={id} receipt={receipt} />;
+}

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+import type { Verdict } from '@/components/scanner/use-scan-queue';
+import { describeScanned, type Scanned } from '@/lib/warehouse/resolve-barcode';
+
+export function refuseScan(scanned: Scanned, advice: string): Verdict {
+  if (scanned.kind === 'pack' && scanned.pack.voided)
+    return { ok: false, message: `${scanned.pack.barcode} is void: its receipt was undone. Take the label off.` };
+  return { ok: false, message: `That is ${describeScanned(scanned)}. ${advice}` };
+}
+
+/** On the lists, an order's number opens the order and a pack's label opens its receipt. */
+export function followScan(scanned: Scanned): Verdict {
+  if (scanned.kind === 'purchaseOrder') router.navigate(`/receive/${scanned.order.id}`);
+  else if (scanned.kind === 'pack' && scanned.pack.receiptId && !scanned.pack.voided)
+    router.navigate(`/receipt/${scanned.pack.receiptId}`);
+  else return refuseScan(scanned, 'Scan a product or its carton.');
+  return { ok: true };
+}
