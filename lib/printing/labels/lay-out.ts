@@ -19,6 +19,8 @@ export interface JobOptions {
   copies?: number;
   /** The first free position on the first sheet, from 1, row by row. */
   startAt?: number;
+  /** Overrides the resolution that the stock implies, for ZPL. */
+  dpi?: number;
 }
 
 /** Pack codes fit every size that can be chosen. A bin's may not. */
@@ -65,10 +67,10 @@ function fillSheets(labels: Page[], settings: LabelSettings, startAt: number): P
 export function layOutLabels(
   labels: Label[],
   settings: LabelSettings,
-  { copies = 1, startAt = 1 }: JobOptions = {},
+  { copies = 1, startAt = 1, dpi }: JobOptions = {},
 ): Page[] {
   if (labels.length * copies > MOST_LABELS) throw new Error(`One job can hold ${MOST_LABELS} labels at most.`);
-  const media = mediaOf(settings);
+  const media = { ...mediaOf(settings), ...(dpi && { dpi }) };
   const pages = labels.flatMap((label) => Array<Page>(copies).fill(layOutLabel(label, media)));
   return fillSheets(pages, settings, startAt);
 }

@@ -21,7 +21,8 @@ export interface Stock extends PageSize {
   sheet?: Sheet;
 }
 
-const OFFICE_DPI = 600;
+/** Sheets go through any printer. Bars in whole dots of the coarsest are within 2% of whole dots at 300 and 600 dpi. */
+const SHEET_DPI = 203;
 
 export const STOCKS = {
   'roll-4x2': { name: '4 × 2 in', hint: 'Zebra class', width: 101.6, height: 50.8, margin: { x: 3, y: 3 } },
@@ -46,8 +47,8 @@ export const STOCKS = {
     hint: 'A4, 14 a sheet',
     width: 99.06,
     height: 38.1,
-    margin: { x: 3, y: 2.5 },
-    dpi: OFFICE_DPI,
+    margin: { x: 2.7, y: 2.5 },
+    dpi: SHEET_DPI,
     sheet: { paper: A4, across: 2, down: 7, left: 4.67, top: 15.15, pitchAcross: 101.6, pitchDown: 38.1 },
   },
   'avery-l7160': {
@@ -56,7 +57,7 @@ export const STOCKS = {
     width: 63.5,
     height: 38.1,
     margin: { x: 3, y: 2.5 },
-    dpi: OFFICE_DPI,
+    dpi: SHEET_DPI,
     sheet: { paper: A4, across: 3, down: 7, left: 7.2, top: 15.15, pitchAcross: 66.04, pitchDown: 38.1 },
   },
   'avery-5160': {
@@ -65,7 +66,7 @@ export const STOCKS = {
     width: 66.68,
     height: 25.4,
     margin: { x: 3, y: 2 },
-    dpi: OFFICE_DPI,
+    dpi: SHEET_DPI,
     sheet: { paper: LETTER, across: 3, down: 10, left: 4.78, top: 12.7, pitchAcross: 69.85, pitchDown: 25.4 },
   },
   'avery-5163': {
@@ -74,7 +75,7 @@ export const STOCKS = {
     width: 101.6,
     height: 50.8,
     margin: { x: 3, y: 3 },
-    dpi: OFFICE_DPI,
+    dpi: SHEET_DPI,
     sheet: { paper: LETTER, across: 2, down: 5, left: 3.96, top: 12.7, pitchAcross: 106.36, pitchDown: 50.8 },
   },
 } satisfies Record<string, Stock>;

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { isOnHand, type Holdings } from '@/lib/warehouse/indexes';
+import type { Pack } from '@/lib/warehouse/records';
+import { binLabel, packLabel, type Label, type PackLabel } from './label';
 
 /** What a set of labels is for. */
 export const labelSubject = z.union([
@@ -8,3 +11,75 @@ export const labelSubject = z.union([
 ]);
 
 export type LabelSubject = z.infer<typeof labelSubject>;
+
+export interface SubjectLabels {
+  /** Names the print job and its file. */
+  title: string;
+  labels: Label[];
+  /** The packs that these were split from. Their boxes may still show the quantity before the split. */
+  parents: { label: PackLabel; outdated: boolean }[];
+  /** How many of the packs or bins asked for are empty, or not on this device. */
+  leftOut: number;
+}
+
+function present<T>(rows: (T | undefined)[]): T[] {
+  return rows.filter((row) => row !== undefined);
+}
+
+function packLabels(records: Holdings, packs: Pack[]): PackLabel[] {
+  return present(packs.filter((pack) => pack.qty > 0).map((pack) => packLabel(records, pack)));
+}
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+/** As the boxes stand on the dock: line by line, then "1 of 3", "2 of 3". */
+export function inReceiptOrder(records: Holdings, packs: Pack[]): Pack[] {
+  const line = (pack: Pack): number => (pack.poLineId && records.get('poLines', pack.poLineId)?.position) || 0;
+  return packs
+    .map((pack) => ({ pack, line: line(pack) }))
+    .sort(
+      (a, b) =>
+        a.line - b.line ||
+        compareText(a.pack.productId, b.pack.productId) ||
+        compareText(a.pack.receiptId ?? '', b.pack.receiptId ?? '') ||
+        (a.pack.position ?? 0) - (b.pack.position ?? 0),
+    )
+    .map(({ pack }) => pack);
+}
+
+function parentsOf(records: Holdings, packs: Pack[]): SubjectLabels['parents'] {
+  const ids = new Set(packs.map((pack) => pack.parentPackId));
+  for (const pack of packs) ids.delete(pack.id);
+  return [...ids].flatMap((id) => {
+    const parent = id ? records.get('packs', id) : undefined;
+    const label = parent && isOnHand(parent) && packLabel(records, parent);
+    return label ? [{ label, outdated: parent.labelSentAt === null }] : [];
+  });
+}
+
+function packsTitle(labels: PackLabel[]): string {
+  const [first] = labels;
+  if (first && labels.length === 1) return `Label ${first.barcode}`;
+  const oneOrder = first?.poNumber && labels.every((label) => label.poNumber === first.poNumber);
+  return oneOrder ? `Labels ${first.poNumber}` : 'Pack labels';
+}
+
+export function labelsOf(records: Holdings, subject: LabelSubject): SubjectLabels {
+  if ('binIds' in subject) {
+    const ids = [...new Set(subject.binIds)];
+    const labels = present(ids.map((id) => records.get('bins', id))).map(binLabel);
+    const title = labels.length === 1 ? `Bin ${labels[0]?.code}` : 'Bin labels';
+    return { title, labels, parents: [], leftOut: ids.length - labels.length };
+  }
+  if ('receiptId' in subject) {
+    const packs = records.find('packsByReceipt', subject.receiptId);
+    const labels = packLabels(records, inReceiptOrder(records, packs.filter(isOnHand)));
+    return { title: packsTitle(labels), labels, parents: [], leftOut: packs.length - labels.length };
+  }
+  const ids = [...new Set(subject.packIds)];
+  const packs = present(ids.map((id) => records.get('packs', id)));
+  const labels = packLabels(records, packs);
+  return { title: packsTitle(labels), labels, parents: parentsOf(records, packs), leftOut: ids.length - labels.length };
+}
