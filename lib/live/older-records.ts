@@ -25,7 +25,9 @@ export interface Older {
   more: { onLoad(): void; loading: boolean } | null;
 }
 
-type Query = ArchiveSearch | MovementFilter;
+/** `before` starts the list below a row, as a page's `next` does. */
+type From = { before?: string };
+type Query = (ArchiveSearch | MovementFilter) & From;
 
 /** Asks again when the connection comes back. */
 function useRetryOnline(failed: boolean, retry: () => unknown): void {
@@ -42,7 +44,7 @@ function usePages<P extends { next: string | null }>(
   const enabled = !useHistoryComplete() && wanted;
   const { data, isLoading, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [path, query],
-    queryFn: ({ pageParam }) => callServer<P>('GET', path, { query: { ...query, before: pageParam } }),
+    queryFn: ({ pageParam }) => callServer<P>('GET', path, { query: { ...query, before: pageParam ?? query.before } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     enabled,
@@ -77,7 +79,7 @@ function joined(pages: MovementPage[]): Movements {
 }
 
 /** As `useOlder`, for Movements. */
-export function useOlderMovements(filter: MovementFilter, wanted = true): Older & Movements {
+export function useOlderMovements(filter: MovementFilter & From, wanted = true): Older & Movements {
   const { pages, ...state } = usePages<MovementPage>('/movements', filter, wanted);
   return { ...state, ...useMemo(() => joined(pages ?? []), [pages]) };
 }
@@ -86,12 +88,12 @@ export function useOlderMovements(filter: MovementFilter, wanted = true): Older 
 export async function readAllPages<P extends { next: string | null }>(
   path: string,
   query: Query,
-  onPage: (page: P) => void,
+  onPage: (page: P) => void | Promise<void>,
 ): Promise<void> {
-  let before: string | null = null;
+  let before = query.before ?? null;
   do {
     const page: P = await callServer<P>('GET', path, { query: { ...query, before, limit: EXPORT_PAGE } });
-    onPage(page);
+    await onPage(page);
     before = page.next;
   } while (before);
 }

@@ -1,14 +1,13 @@
 import { openKeyValue } from '@/lib/device/key-value';
 import { fixedServerUrl, watchNetwork } from '@/lib/device/network';
+import { drawNotePdf } from '@/lib/device/note-pdf';
 import { randomBytes } from '@/lib/device/random';
 import { tokens } from '@/lib/device/secure-store';
 import type { Clock } from '@/lib/store/platform';
-import { Signal } from '@/lib/store/signal';
 import { Device } from '@/lib/sync/device';
-import type { DrawNote, Platform } from '@/lib/sync/platform';
+import type { Platform } from '@/lib/sync/platform';
 import { syncStatus, type SessionState, type SyncStatus } from '@/lib/sync/status';
 import type { User } from '@/lib/warehouse/records';
-import type { Refusal } from '@/lib/warehouse/refusal';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { queryClient } from './query-client';
@@ -40,7 +39,6 @@ const OPENING: Session = {
 const AT_REST = { device: null, status: syncStatus(false, 0, null) };
 
 export const useLive = create<LiveState>(() => ({ ...AT_REST, session: OPENING, lastUser: null, recordsVersion: 0 }));
-export const rejections = new Signal<Refusal>();
 
 const clock: Clock = {
   now: () => Date.now(),
@@ -83,7 +81,6 @@ function connect(device: Device): () => void {
     }));
   };
   const stopPublishing = device.changed.listen(publish);
-  device.rejected.listen((rejection) => rejections.emit(rejection));
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') device.syncNow();
     else void device.store.housekeeper.save();
@@ -104,7 +101,7 @@ function stop(session: Session): void {
 }
 
 /** Resolves when the app is open or has failed to open. It opens once, and again after a failure. */
-export function startDevice(drawNote: DrawNote, overrides: Partial<Platform> = {}): Promise<void> {
+export function startDevice(overrides: Partial<Platform> = {}): Promise<void> {
   const open = async (): Promise<void> => {
     useLive.setState({ session: OPENING });
     let takenOver = false;
@@ -117,7 +114,11 @@ export function startDevice(drawNote: DrawNote, overrides: Partial<Platform> = {
         storage: await openKeyValue(giveWay),
         send: (url, request) => fetch(url, request as RequestInit),
         reportFault: (error) => console.error(error),
-        ...{ clock, tokens, randomBytes, drawNote, fixedServerUrl },
+        drawNote: drawNotePdf,
+        clock,
+        tokens,
+        randomBytes,
+        fixedServerUrl,
         ...overrides,
       });
       if (takenOver) device.close();

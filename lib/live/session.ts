@@ -1,4 +1,4 @@
-import type { DrawNote, Platform } from '@/lib/sync/platform';
+import type { Platform } from '@/lib/sync/platform';
 import { strandedQueues, type StrandedQueue } from '@/lib/sync/status';
 import type { User } from '@/lib/warehouse/records';
 import type { Outcome } from '@/lib/warehouse/refusal';
@@ -9,11 +9,9 @@ import { runningDevice, startDevice, useLive, type Session } from './running-dev
 export { stopDevice as stopApp, type Session } from './running-device';
 export type { StrandedQueue };
 
-const drawNotePdf: DrawNote = () => Promise.reject(new Error('It could not be drawn.'));
-
 /** Call it again to retry after the phase 'failed'. Tests hand in their own parts of the platform. */
 export function startApp(overrides?: Partial<Platform>): Promise<void> {
-  return startDevice(drawNotePdf, overrides);
+  return startDevice(overrides);
 }
 
 export function useSession(): Session {

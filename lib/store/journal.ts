@@ -1,10 +1,8 @@
-import type { StorePlatform } from './platform';
+import { sizesOf, type StorePlatform } from './platform';
 import { isAcknowledged, type QueuedAction } from './queued-action';
 import { KEPT_FOR, SentActions } from './sent-actions';
 
 const PREFIX = 'action/';
-/** Acknowledged actions are packed into a page once there are this many: iOS slows down with each small key. */
-const FILED_TOGETHER = 40;
 
 export function journalEntry(action: QueuedAction): [key: string, value: string] {
   return [PREFIX + action.number, JSON.stringify(action)];
@@ -56,7 +54,7 @@ export class Journal {
     await this.sent.dropOlderThan(limit);
     await this.remove(settled.filter(isExpired));
     let waiting = settled.filter((action) => !isExpired(action));
-    while (waiting.length >= FILED_TOGETHER) {
+    while (waiting.length >= sizesOf(this.platform).filedTogether) {
       const filed = await this.sent.file(waiting, warehouse, makeRoom);
       await this.remove(filed);
       waiting = waiting.slice(filed.length);

@@ -3,9 +3,6 @@ import type { KeyValue } from './platform';
 
 export const PAGE_PREFIX = 'page/';
 
-/** In UTF-16 units, each at most three bytes as stored: under 512 KB. */
-export const PAGE_LENGTH = 170_000;
-
 /** A record, or the id of one that has gone. */
 export type Line = [table: Table, row: Row | string];
 
@@ -32,10 +29,10 @@ export function keysOf({ number, parts }: Page): string[] {
 }
 
 /** Never between the halves of a surrogate pair, which storage would mangle. */
-function cut(text: string): string[] {
+function cut(text: string, pageLength: number): string[] {
   const parts: string[] = [];
   for (let start = 0; start < text.length;) {
-    const end = start + PAGE_LENGTH - Number(/[\ud800-\udbff]/.test(text.charAt(start + PAGE_LENGTH - 1)));
+    const end = start + pageLength - Number(/[\ud800-\udbff]/.test(text.charAt(start + pageLength - 1)));
     parts.push(text.slice(start, end));
     start = end;
   }
@@ -43,18 +40,23 @@ function cut(text: string): string[] {
 }
 
 /** One page of the lines from `start` on, and what to store for it. */
-export function fillPage(number: number, lines: Line[], start: number): { page: Page; pairs: [string, string][] } {
+export function fillPage(
+  number: number,
+  lines: Line[],
+  start: number,
+  pageLength: number,
+): { page: Page; pairs: [string, string][] } {
   const texts: string[] = [];
   let length = 1;
   let topSeq = 0;
   for (let line = lines[start]; line; line = lines[start + texts.length]) {
     const text = JSON.stringify(line);
-    if (texts.length > 0 && length + text.length >= PAGE_LENGTH) break;
+    if (texts.length > 0 && length + text.length >= pageLength) break;
     texts.push(text);
     length += text.length + 1;
     if (typeof line[1] !== 'string') topSeq = Math.max(topSeq, line[1].seq);
   }
-  const parts = cut(`[${texts.join()}]`);
+  const parts = cut(`[${texts.join()}]`, pageLength);
   const page = { number, parts: parts.length, lines: texts.length, length, topSeq };
   return { page, pairs: keysOf(page).map((key, part) => [key, parts[part] ?? '']) };
 }

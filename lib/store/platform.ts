@@ -1,3 +1,5 @@
+import { LIMITS } from '@/lib/warehouse/limits';
+
 /** Only the write of one key is atomic. Several keys may be written, or removed, in part. */
 export interface KeyValue {
   keys(): Promise<string[]>;
@@ -12,12 +14,26 @@ export interface Clock {
   after(milliseconds: number, work: () => void): () => void;
 }
 
+export const SIZES = {
+  /** Of a snapshot's page, in UTF-16 units. Each is at most three bytes as stored, so a page is under 512 KB. */
+  pageLength: 170_000,
+  /** Acknowledged actions are packed into a page once there are this many: iOS slows down with each small key. */
+  filedTogether: 40,
+  movements: LIMITS.deviceMovements as number,
+};
+
 /** What the store is handed of the phone, the browser or a simulation. */
 export interface StorePlatform {
   storage: KeyValue;
   clock: Clock;
+  /** A simulation shrinks them, to reach every bound with few records. */
+  sizes?: typeof SIZES;
   /** Hears of faults in background work, which carries on. */
   reportFault(error: unknown): void;
+}
+
+export function sizesOf(platform: StorePlatform): typeof SIZES {
+  return platform.sizes ?? SIZES;
 }
 
 /** Lets a scan or a frame in between two slices of long work. */

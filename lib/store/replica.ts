@@ -1,10 +1,9 @@
 import type { IndexName } from '@/lib/warehouse/indexes';
-import { LIMITS } from '@/lib/warehouse/limits';
 import { MemoryRecords } from '@/lib/warehouse/memory-records';
 import { TABLES, type Change } from '@/lib/warehouse/records';
 import { isLive } from '@/lib/warehouse/retention';
 import { LayeredRecords } from './layered-records';
-import { pause, type StorePlatform } from './platform';
+import { pause, sizesOf, type StorePlatform } from './platform';
 import { Revisions } from './revisions';
 import type { Position, Snapshot } from './snapshot';
 
@@ -69,7 +68,7 @@ export class Replica {
     this.historyLoaded = manifest.history.length === 0;
     this.records.replace(warm(live), coveredThrough);
     const liveCount = TABLES.reduce((sum, table) => sum + live.size(table), 0);
-    this.revisions = new Revisions(this.platform.storage, this.records, liveCount);
+    this.revisions = new Revisions(this.platform, this.records, liveCount);
     return true;
   }
 
@@ -102,9 +101,10 @@ export class Replica {
       this.records.replace(warm(fresh), coveredThrough);
       this.revisions = null;
     }
-    if (this.records.shown.size('movements') > LIMITS.deviceMovements * HISTORY_SLACK) {
+    const { movements } = sizesOf(this.platform);
+    if (this.records.shown.size('movements') > movements * HISTORY_SLACK) {
       const newestFirst = this.records.allConfirmed('movements').sort((one, other) => other.seq - one.seq);
-      this.raiseFloor(newestFirst[LIMITS.deviceMovements]?.seq ?? 0);
+      this.raiseFloor(newestFirst[movements]?.seq ?? 0);
     }
   }
 
@@ -124,7 +124,7 @@ export class Replica {
       const currentPosition = (): Position => (position = this.position ?? position);
       let revision = snapshot.manifest && (await revisions?.since(snapshot.manifest, currentPosition));
       if (!revision || this.revisions !== revisions) {
-        this.revisions = new Revisions(this.platform.storage, this.records, 0);
+        this.revisions = new Revisions(this.platform, this.records, 0);
         revision = this.revisions.whole(currentPosition());
       }
       await snapshot.write(revision, makeRoom);

@@ -2,11 +2,11 @@ import { TABLES, type Change, type Row } from '@/lib/warehouse/records';
 import { isLive } from '@/lib/warehouse/retention';
 import type { LayeredRecords } from './layered-records';
 import { idOf, lineOf, readPage, type Line, type Page } from './pages';
-import type { KeyValue } from './platform';
+import { sizesOf, type StorePlatform } from './platform';
 import type { Manifest, Position, Revision } from './snapshot';
 
-/** A last page shorter than this is written again with the new lines, so that small saves do not pile up pages. */
-const SHORT_PAGE = 32_000;
+/** A last page less full than this is written again with the new lines, so that small saves do not pile up pages. */
+const SHORT_PAGE = 0.2;
 /** The live log may hold this many lines for each live record before its oldest pages are cleaned. */
 const SLACK = 1.2;
 /** Lines cleaned for each one changed: enough to hold the log at SLACK. */
@@ -20,16 +20,12 @@ function inOrder(lines: Line[]): Line[] {
   return lines.sort((one, other) => seqOf(one) - seqOf(other));
 }
 
-function shortTail(pages: Page[]): Page[] {
-  return pages.slice(-1).filter((page) => page.length < SHORT_PAGE);
-}
-
 /** Works out what a save must write, at a cost that follows what changed and not the size of the warehouse. */
 export class Revisions {
   private readonly unsaved = new Map<string, Change & { wasLive: boolean }>();
 
   constructor(
-    private readonly storage: KeyValue,
+    private readonly platform: StorePlatform,
     private readonly records: LayeredRecords,
     private liveCount: number,
   ) {}
@@ -58,8 +54,8 @@ export class Revisions {
   /** Null if a stored page is lost. The position is asked for after the reads, in the same instant as the records. */
   async since(manifest: Manifest, currentPosition: () => Position): Promise<Revision | null> {
     const oldest = this.pagesToClean(manifest.live);
-    const liveTail = shortTail(manifest.live.slice(oldest.length));
-    const historyTail = shortTail(manifest.history);
+    const liveTail = this.shortTail(manifest.live.slice(oldest.length));
+    const historyTail = this.shortTail(manifest.history);
     const [cleaned, lastLive, lastHistory] = await Promise.all([
       this.read(oldest),
       this.read(liveTail),
@@ -92,6 +88,10 @@ export class Revisions {
     };
   }
 
+  private shortTail(pages: Page[]): Page[] {
+    return pages.slice(-1).filter((page) => page.length < sizesOf(this.platform).pageLength * SHORT_PAGE);
+  }
+
   private pagesToClean(pages: Page[]): Page[] {
     if (pages.reduce((sum, page) => sum + page.lines, 0) <= this.liveCount * SLACK) return [];
     let owed = this.unsaved.size * CLEANING_RATE;
@@ -99,7 +99,7 @@ export class Revisions {
   }
 
   private async read(pages: Page[]): Promise<Line[] | null> {
-    const contents = await Promise.all(pages.map((page) => readPage(this.storage, page)));
+    const contents = await Promise.all(pages.map((page) => readPage(this.platform.storage, page)));
     return contents.includes(null) ? null : contents.flatMap((lines) => lines ?? []);
   }
 }

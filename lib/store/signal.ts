@@ -1,13 +1,13 @@
-export class Signal<T = void> {
-  private readonly listeners = new Set<(value: T) => void>();
+export class Signal {
+  private readonly listeners = new Set<() => void>();
 
   /** Returns what stops the listening. */
-  readonly listen = (listener: (value: T) => void): (() => void) => {
+  readonly listen = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };
 
-  emit(value: T): void {
-    this.listeners.forEach((listener) => listener(value));
+  emit(): void {
+    this.listeners.forEach((listener) => listener());
   }
 }

@@ -1,7 +1,7 @@
 import { MemoryRecords } from '@/lib/warehouse/memory-records';
 import type { Change } from '@/lib/warehouse/records';
 import { fillPage, keysOf, PAGE_PREFIX, readPage, type Line, type Page } from './pages';
-import { insisting, pause, type StorePlatform } from './platform';
+import { insisting, pause, sizesOf, type StorePlatform } from './platform';
 
 const MANIFEST = 'manifest';
 const PAGES_READ_AHEAD = 8;
@@ -96,7 +96,7 @@ export class Snapshot {
       for (const log of ['live', 'history'] as const) {
         for (let start = 0; start < revision[log].length;) {
           if (written.length > 0) await pause(clock);
-          const { page, pairs } = fillPage(this.nextPage++, revision[log], start);
+          const { page, pairs } = fillPage(this.nextPage++, revision[log], start, sizesOf(this.platform).pageLength);
           written.push(page);
           start += page.lines;
           try {

@@ -3,7 +3,7 @@ import { Signal } from '@/lib/store/signal';
 import { refusal, Store } from '@/lib/store/store';
 import { Turns } from '@/lib/store/turns';
 import type { SignedIn } from '@/lib/warehouse/protocol';
-import type { Outcome, Refusal } from '@/lib/warehouse/refusal';
+import type { Outcome } from '@/lib/warehouse/refusal';
 import type { Platform } from './platform';
 import { readServerAddress } from './server-address';
 import { foreignAnswer, ServerError, ServerLink, type Upset } from './server-link';
@@ -29,8 +29,6 @@ function failure(error: unknown): Outcome<never> {
 export class Device {
   /** The records, the session or the sync status may have changed. */
   readonly changed = new Signal();
-  /** The server has refused one of the signed-in user's own actions. */
-  readonly rejected = new Signal<Refusal>();
   private sync: Sync | null = null;
   private notice: string | null = null;
   private closed = false;
@@ -186,7 +184,6 @@ export class Device {
       warehouse,
       {
         onStatus: () => this.changed.emit(),
-        onRejected: (rejection) => this.rejected.emit(rejection),
         onNewRole: (role) => react(() => this.restartWith({ user: { ...user, role }, sendingFor: [] })),
       },
     );

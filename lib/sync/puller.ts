@@ -1,6 +1,5 @@
 import { isAcknowledged } from '@/lib/store/queued-action';
 import type { Store } from '@/lib/store/store';
-import { LIMITS } from '@/lib/warehouse/limits';
 import type { PullPage } from '@/lib/warehouse/protocol';
 import { TABLES, type Change, type Role, type RowsByTable } from '@/lib/warehouse/records';
 import { foreignAnswer, ServerError, type ServerLink } from './server-link';
@@ -8,8 +7,6 @@ import { foreignAnswer, ServerError, type ServerLink } from './server-link';
 const WAIT_SECONDS = 10;
 const FIRST_SMALLER_PAGE = 2000;
 const SMALLEST_PAGE = 50;
-/** A device this far behind would drop most of what it is sent, so it starts afresh. */
-const FAR_BEHIND = LIMITS.deviceMovements * 2;
 
 /** The pages of a pull so far. They are shown together or not at all, so never half an action. */
 interface Staged {
@@ -39,6 +36,7 @@ export class Puller {
     private readonly store: Store,
     private readonly link: ServerLink,
     private readonly warehouse: string,
+    private readonly keptMovements: number,
     private readonly onNewRole: (role: Role) => void,
   ) {}
 
@@ -82,7 +80,8 @@ export class Puller {
     staged.floor = page.floor ?? staged.floor;
     staged.movements += page.changes.movements.length;
     if (page.more) {
-      if (!staged.afresh && staged.movements > FAR_BEHIND) this.staged = begin(undefined);
+      // A device this far behind would drop most of what it is sent.
+      if (!staged.afresh && staged.movements > this.keptMovements * 2) this.staged = begin(undefined);
       return true;
     }
 

@@ -2,7 +2,7 @@ import type { QueuedAction } from '@/lib/store/queued-action';
 import type { Store } from '@/lib/store/store';
 import { bodyOf, type Entry } from '@/lib/warehouse/entries';
 import type { Answer } from '@/lib/warehouse/protocol';
-import { REFUSAL_TITLES, type Refusal, type RefusalCode } from '@/lib/warehouse/refusal';
+import type { RefusalCode } from '@/lib/warehouse/refusal';
 import { foreignAnswer, ServerError, type ServerLink } from './server-link';
 
 /** In characters of JSON: about 1,000 scans, and under the 1 MB that proxies often allow. */
@@ -16,7 +16,6 @@ export class Pusher {
     private readonly store: Store,
     private readonly link: ServerLink,
     private readonly warehouse: string,
-    private readonly onRejected: (refusal: Refusal) => void,
   ) {}
 
   /** False if there was nothing to send. */
@@ -35,18 +34,13 @@ export class Pusher {
     const ids = actions.flatMap(({ entries }) => entries.map((entry) => bodyOf(entry).id));
     if (!Array.isArray(answers) || ids.some((id, at) => answers[at]?.id !== id)) throw foreignAnswer();
     const verdicts = new Map<QueuedAction, 'applied' | RefusalCode>();
-    const news: Refusal[] = [];
     let first = 0;
     for (const action of actions) {
       const answer = answers[first];
       first += action.entries.length;
       verdicts.set(action, answer?.status === 'rejected' ? answer.reason : 'applied');
-      if (answer?.status === 'rejected' && !action.answer && action.userId === this.store.profile.user?.id) {
-        news.push({ code: answer.reason, message: answer.message ?? REFUSAL_TITLES[answer.reason] });
-      }
     }
     await this.store.acknowledge(verdicts, this.warehouse);
-    news.forEach(this.onRejected);
     return true;
   }
 

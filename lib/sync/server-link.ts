@@ -1,3 +1,4 @@
+import { PROGRESS_TYPE } from '@/lib/warehouse/import/report';
 import { WAREHOUSE_HEADER, type ApiError } from '@/lib/warehouse/protocol';
 import type { Incoming, Platform } from './platform';
 
@@ -32,6 +33,7 @@ export interface Call {
   /** Sent as JSON, unless `contentType` is given. */
   body?: unknown;
   contentType?: string;
+  accept?: string;
   timeOut?: number;
   /** Is handed what gives the call up. */
   onStart?(abandon: () => void): void;
@@ -93,6 +95,22 @@ export class ServerLink {
     return this.exchange('GET', path, {}, async (response) => new Uint8Array(await response.arrayBuffer()));
   }
 
+  /** For an answer that is a line of JSON at a time. Each is handed over as it arrives. */
+  lines(method: string, path: string, call: Call, onLine: (line: unknown) => void): Promise<void> {
+    return this.exchange(method, path, { ...call, accept: PROGRESS_TYPE }, async ({ body }) => {
+      if (!body) throw foreignAnswer();
+      const reader = body.getReader();
+      const decoder = new TextDecoder();
+      let unfinished = '';
+      for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+        const lines = (unfinished + decoder.decode(chunk.value, { stream: true })).split('\n');
+        unfinished = lines.pop() ?? '';
+        for (const line of lines) onLine(JSON.parse(line));
+      }
+      if (unfinished) onLine(JSON.parse(unfinished));
+    });
+  }
+
   close(): void {
     this.closed = true;
     this.inFlight.forEach((abandon) => abandon());
@@ -137,13 +155,14 @@ export class ServerLink {
   }
 
   private async send(method: string, path: string, call: Call, signal: AbortSignal): Promise<Incoming> {
-    const { query = {}, body, contentType } = call;
+    const { query = {}, body, contentType, accept } = call;
     const search = Object.entries(query)
       .filter(([, value]) => value !== undefined && value !== null)
       .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
       .join('&');
     const headers: Record<string, string> = {
       ...(body !== undefined && { 'content-type': contentType ?? 'application/json' }),
+      ...(accept && { accept }),
       ...(this.credentials && {
         authorization: `Bearer ${this.credentials.token}`,
         [WAREHOUSE_HEADER]: this.credentials.warehouse,

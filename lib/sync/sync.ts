@@ -1,6 +1,6 @@
+import { sizesOf } from '@/lib/store/platform';
 import type { Store } from '@/lib/store/store';
 import type { Role } from '@/lib/warehouse/records';
-import type { Refusal } from '@/lib/warehouse/refusal';
 import { Lane } from './lane';
 import { NoteUploader } from './note-uploader';
 import type { Platform } from './platform';
@@ -13,7 +13,6 @@ const PULL_GAP = 20;
 
 interface Events {
   onStatus(): void;
-  onRejected(refusal: Refusal): void;
   onNewRole(role: Role): void;
 }
 
@@ -36,9 +35,9 @@ export class Sync {
     warehouse: string,
     private readonly events: Events,
   ) {
-    const pusher = new Pusher(store, link, warehouse, events.onRejected);
+    const pusher = new Pusher(store, link, warehouse);
     const uploader = new NoteUploader(store, link, platform.drawNote);
-    this.puller = new Puller(store, link, warehouse, events.onNewRole);
+    this.puller = new Puller(store, link, warehouse, sizesOf(platform).movements, events.onNewRole);
     this.backlog = store.outbox.at(-1)?.number ?? 0;
 
     const push = async (): Promise<number | null> => {
