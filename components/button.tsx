@@ -67,12 +67,12 @@ type IconButtonProps = {
 };
 
 export function IconButton({ label, icon: Icon, onPress, color, fill, disabled }: IconButtonProps): ReactNode {
-  const { press } = useSinglePress(onPress);
+  const { press, running } = useSinglePress(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
+      disabled={disabled || running}
       onPress={press}
       style={({ pressed }) => [styles.round, { backgroundColor: fill }, pressed && pressedLook]}
     >

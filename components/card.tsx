@@ -26,17 +26,19 @@ type Props = {
   children?: ReactNode;
   /** Buttons go here, outside the part that can be pressed. */
   actions?: ReactNode;
+  /** One control at the top right, in place of the chevron and outside the part that can be pressed. */
+  corner?: ReactNode;
   testID?: string;
 };
 
 export function Card(props: Props): ReactNode {
-  const { code, title, detail, location, figure, onPress, children, actions } = props;
+  const { code, title, detail, location, figure, onPress, children, actions, corner } = props;
   const badges = [props.badge ?? []].flat();
   const tone = tones[props.tone ?? badges[0]?.tone ?? 'info'];
-  const Icon = props.icon ?? (onPress && ChevronRight);
+  const Icon = props.icon ?? (onPress && !corner ? ChevronRight : undefined);
   const face = (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, Boolean(corner) && styles.besideCorner]}>
         <View style={styles.words}>
           {code ? <Text variant="code">{code}</Text> : null}
           {title ? <Text variant="title">{title}</Text> : null}
@@ -79,6 +81,7 @@ export function Card(props: Props): ReactNode {
         ) : (
           <View style={styles.face}>{face}</View>
         )}
+        {corner ? <View style={styles.corner}>{corner}</View> : null}
         {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
     </View>
@@ -104,6 +107,8 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   face: { padding: space.lg, gap: space.sm, outlineOffset: -4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  besideCorner: { paddingRight: 44 },
+  corner: { position: 'absolute', top: space.sm, right: space.sm },
   words: { flex: 1, gap: 2 },
   location: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },

@@ -9,6 +9,7 @@ export const colors = {
   chip: '#385598',
   white: '#FFFFFF',
   pink: '#FBCFE8',
+  lilac: '#E3C4FB',
   border: '#FCE7F3',
   /** The edge of something that can be typed in or ticked, which must stand out from the page. */
   outline: '#8B7F9E',
@@ -36,7 +37,7 @@ export const tones: Record<Tone, { ink: string; tint: string; stripe: string }> 
   danger: { ink: colors.danger, tint: '#FEF2F2', stripe: colors.danger },
 };
 
-export const radii = { pill: 999, sheet: 30, card: 25, field: 20, chip: 15, badge: 8 } as const;
+export const radii = { pill: 999, sheet: 30, frame: 44, card: 25, field: 20, chip: 15, badge: 8 } as const;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 28 } as const;
 export const sizes = { target: 48, field: 54, pill: 56, bar: 64, column: 720, dialog: 440 } as const;
 

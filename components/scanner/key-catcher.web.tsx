@@ -1,5 +1,5 @@
 import { BURST_GAP_MS, isScannerSpeed, STRAY_KEY_MS } from './key-timing';
-import { deliverScan, type FieldScans, isAnyoneListening, takesScanFromField } from './listeners';
+import { deliverScan, type FieldScans, isAnyoneListening, watchesForScans } from './listeners';
 
 type Field = HTMLInputElement | HTMLTextAreaElement;
 type Burst = { text: string; began: number; last: number; field: Field | null; before: string };
@@ -31,10 +31,11 @@ function finish({ text, began, field, before }: Burst, event: KeyboardEvent): vo
     swallow(event);
     return deliverScan(text);
   }
-  if (!fast) return;
+  const scans = (field.dataset.scans ?? 'never') as FieldScans;
+  if (!fast || !watchesForScans(scans)) return;
   // Whatever becomes of the code, the scanner's Enter must not submit a form.
   swallow(event);
-  if (!takesScanFromField((field.dataset.scans ?? 'never') as FieldScans)) return putBack(field, text);
+  if (scans === 'keep') return putBack(field, text);
   putBack(field, before);
   deliverScan(text);
 }

@@ -23,8 +23,9 @@ export function isAnyoneListening(): boolean {
   return useListeners.getState().listeners.length > 0;
 }
 
-export function takesScanFromField(scans: FieldScans): boolean {
-  return scans === 'never' || (scans === 'pass-on' && isAnyoneListening());
+/** Otherwise fast keys are just typing, such as a password manager's. */
+export function watchesForScans(scans: FieldScans): boolean {
+  return scans !== 'pass-on' || isAnyoneListening();
 }
 
 export function deliverScan(code: string): void {

@@ -3,7 +3,7 @@ import type { TextInputProps } from 'react-native';
 
 import { reclaimKeys } from './key-catcher';
 import { BURST_GAP_MS, isScannerSpeed } from './key-timing';
-import { deliverScan, type FieldScans, takesScanFromField } from './listeners';
+import { deliverScan, type FieldScans, watchesForScans } from './listeners';
 
 type Contents = { text: string; start: number; end: number };
 
@@ -30,7 +30,8 @@ export function useFieldScans(scans: FieldScans, input: TextInputProps & { value
     burst.current.last = -Infinity;
     const code = text.slice(before.start, text.length - before.text.slice(before.end).length);
     if (at - last > BURST_GAP_MS || text === before.text || !isScannerSpeed(code.length, at - began)) return false;
-    const passedOn = takesScanFromField(scans);
+    if (!watchesForScans(scans)) return false;
+    const passedOn = scans !== 'keep';
     input.onChangeText?.(passedOn ? before.text : code);
     if (passedOn) deliverScan(code);
     return true;

@@ -1,0 +1,38 @@
+import { create } from 'zustand';
+
+const HOUR_MS = 3_600_000;
+const useWaiting = create<{ apply: (() => void) | null }>(() => ({ apply: null }));
+
+function switchTo(worker: ServiceWorker): void {
+  if (worker.state !== 'installed') return location.reload();
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  worker.postMessage({ type: 'SKIP_WAITING' });
+}
+
+/** A new version waits for the next reload or for a tap, so that it never interrupts a scan or a form. */
+async function keepOffline(): Promise<void> {
+  // Registering waits for any download in progress, by when the user may be at work. Looking up does not.
+  const { serviceWorker } = navigator;
+  const registration = (await serviceWorker.getRegistration()) ?? (await serviceWorker.register('/sw.js'));
+  if (registration.waiting && serviceWorker.controller) return switchTo(registration.waiting);
+
+  function offerOnceInstalled(): void {
+    const worker = registration.installing;
+    if (!worker || !registration.active) return;
+    worker.addEventListener('statechange', () => {
+      if (worker.state === 'installed') useWaiting.setState({ apply: () => switchTo(worker) });
+    });
+  }
+  const check = (): void => void registration.update().catch(() => {});
+  offerOnceInstalled();
+  registration.addEventListener('updatefound', offerOnceInstalled);
+  check();
+  setInterval(check, HOUR_MS);
+}
+
+// Without HTTPS there are no service workers. The app then still works offline, until the page is reloaded.
+if (!__DEV__) keepOffline().catch(() => {});
+
+export function useAppUpdate(): (() => void) | null {
+  return useWaiting((state) => state.apply);
+}
