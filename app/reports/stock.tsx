@@ -37,7 +37,12 @@ export default function StockOnHandScreen(): ReactNode {
       empty={{ title: 'No stock', message: 'Stock appears here once it is received or imported.' }}
       footer={
         lines.length > 0 && (
-          <ExportButton name={`Stock by ${by}`} columns={columns} read={(write) => write(lines, (line) => line)} />
+          <ExportButton
+            key={by}
+            name={`Stock by ${by}`}
+            columns={columns}
+            read={(write) => write(lines, (line) => line)}
+          />
         )
       }
     />
