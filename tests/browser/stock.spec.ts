@@ -72,8 +72,6 @@ test('stock is found by name, lot or scan, and follows another device live', asy
   await expectAccessible(page);
   await page.getByRole('searchbox').fill('l-22');
   await expect(button(page, /Lot L-2211/)).toHaveCount(4);
-  await scan(page, 'NO-SUCH-CODE');
-  await expect(page.getByText('Unknown barcode')).toBeVisible();
 
   await scan(page, '05012345678900');
   await expect(button(page, /^B-02-01/)).toContainText('1 pack10');
@@ -89,6 +87,8 @@ test('stock is found by name, lot or scan, and follows another device live', asy
   await page.getByRole('radio', { name: 'History' }).click();
   await expect(movements(page)).toHaveCount(2);
   await expectAccessible(page);
+  await scan(page, 'NO-SUCH-CODE');
+  await expect(page.getByText('Unknown barcode')).toBeVisible();
   await button(page, 'Reprint label').click();
   await expect(button(page, 'Share PDF')).toBeVisible();
 });
