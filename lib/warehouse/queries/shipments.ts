@@ -1,8 +1,10 @@
 import { codeKey, readSerial } from '@/lib/warehouse/barcodes';
 import { editIn, type EditOf, type Note } from '@/lib/warehouse/entries';
-import type { Holdings } from '@/lib/warehouse/indexes';
+import { LISTED, type Holdings } from '@/lib/warehouse/indexes';
 import type { Dispatch, DispatchStatus, Rejection } from '@/lib/warehouse/records';
-import { matching } from '@/lib/warehouse/search';
+import { attempt, refuse, type Outcome } from '@/lib/warehouse/refusal';
+import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { matching, searchWords } from '@/lib/warehouse/search';
 
 const CARRIERS_OFFERED = 5;
 
@@ -20,15 +22,10 @@ export function recentCarriers(records: Holdings): string[] {
   return [...carriers.values()];
 }
 
-export interface ShipmentFilter {
-  search: string;
-  status: DispatchStatus | null;
-}
+export const JOURNEY = ['verified', 'shipped', 'delivered'] as const satisfies DispatchStatus[];
 
-/** The device's shipments with those that the server found. The device's copy wins: it has the unsent changes. */
-export function listShipments(records: Holdings, older: Dispatch[], { search, status }: ShipmentFilter): Dispatch[] {
-  const all = [...records.all('dispatches'), ...older.filter(({ id }) => !records.get('dispatches', id))];
-  return newestFirst(matching('dispatches', all, search).filter((each) => !status || each.status === status));
+export function nextStatus({ status }: Dispatch): 'shipped' | 'delivered' | null {
+  return status === 'verified' ? 'shipped' : status === 'shipped' ? 'delivered' : null;
 }
 
 export interface RejectedDispatch {
@@ -36,26 +33,62 @@ export interface RejectedDispatch {
   edit: EditOf<'dispatch'>;
 }
 
-export function rejectedDispatches(rejections: Rejection[]): RejectedDispatch[] {
+export type Shipment = { dispatch: Dispatch } | RejectedDispatch;
+
+/** Leaves out those that were booked after all: they are shipments like any other. */
+function rejectedDispatches(rejections: Rejection[]): RejectedDispatch[] {
   return rejections.flatMap((rejection) => {
     const edit = editIn(rejection.entries, 'dispatch');
-    return edit ? [{ rejection, edit }] : [];
+    const how = rejection.settled?.how;
+    return edit && how !== 'tryAgain' && how !== 'bookAsDone' ? [{ rejection, edit }] : [];
   });
 }
 
-export type Shipment = { dispatch: Dispatch } | RejectedDispatch;
+export interface ShipmentFilter {
+  search: string;
+  status: DispatchStatus | null;
+}
 
-/** By its id or its note's number. A rejected dispatch is found only while it has not been booked after all. */
+/**
+ * Unconfirmed dispatches first, then the device's shipments with the `older` ones that the server found.
+ * The device's copy of a shipment wins, since it has the changes that are not sent yet.
+ */
+export function listShipments(records: Holdings, older: Dispatch[], { search, status }: ShipmentFilter): Shipment[] {
+  const all = [...records.all('dispatches'), ...older.filter(({ id }) => !records.get('dispatches', id))];
+  const booked = matching('dispatches', all, search).filter((each) => !status || each.status === status);
+  const unconfirmed = rejectedDispatches(status ? [] : records.find('openRejections', LISTED)).filter(({ edit }) => {
+    const { number, order } = edit.note;
+    const text = [number, order.number, order.customer, order.reference, edit.carrier, edit.trackingRef].join(' ');
+    return searchWords(search).every((word) => text.toLowerCase().includes(word));
+  });
+  return [...unconfirmed, ...newestFirst(booked).map((dispatch) => ({ dispatch }))];
+}
+
+/** By its id or its note's number. */
 export function findShipment(records: Holdings, key: string): Shipment | undefined {
   const number = readSerial(key);
   const dispatch = number ? records.find('dispatchByNoteNumber', number)[0] : records.get('dispatches', key);
   if (dispatch) return { dispatch };
   return rejectedDispatches(records.all('rejections')).find(
-    ({ rejection, edit }) =>
-      (edit.dispatchId === key || edit.note.number === number) &&
-      rejection.settled?.how !== 'tryAgain' &&
-      rejection.settled?.how !== 'bookAsDone',
+    ({ edit }) => edit.dispatchId === key || edit.note.number === number,
   );
+}
+
+/** The key for `findShipment` of a scanned note, pack or order. Null for any other code, such as a carrier's. */
+export function shipmentScanned(records: Holdings, code: string): Outcome<string | null> {
+  const scanned = resolveBarcode(records, code);
+  return attempt(() => {
+    switch (scanned.kind) {
+      case 'dispatch':
+        return scanned.dispatch.id;
+      case 'pack':
+        return scanned.pack.dispatchId ?? refuse('not_found', `Pack ${scanned.pack.barcode} is in no shipment.`);
+      case 'salesOrder':
+        return scanned.order.dispatchId ?? refuse('not_found', `${scanned.order.number} has not been dispatched.`);
+      default:
+        return scanned.kind === 'unknown' && scanned.serial?.startsWith('DN') ? scanned.serial : null;
+    }
+  });
 }
 
 export interface NoteTotals {

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import Truck from 'lucide-react-native/icons/truck';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { Segmented } from '@/components/choices';
+import { ListScreen } from '@/components/list-screen';
+import { Notice } from '@/components/notice';
+import type { Verdict } from '@/components/scanner/use-scan-queue';
+import { shipmentHref } from '@/components/shipments/links';
+import { ShipmentCard } from '@/components/shipments/shipment-card';
+import { useOlder } from '@/lib/live/older-records';
+import { currentRecords, useRecords } from '@/lib/live/records';
+import { LIMITS } from '@/lib/warehouse/limits';
+import { JOURNEY, listShipments, shipmentScanned } from '@/lib/warehouse/queries/shipments';
+import type { DispatchStatus } from '@/lib/warehouse/records';
+import { DISPATCH_STATUSES } from '@/lib/warehouse/statuses';
+
+const STATUS_OPTIONS = [
+  { value: null, label: 'All' },
+  ...JOURNEY.map((status) => ({ value: status, label: DISPATCH_STATUSES[status].label })),
+];
+
+export default function ShipmentsScreen(): ReactNode {
+  const [typed, setTyped] = useState('');
+  const [status, setStatus] = useState<DispatchStatus | null>(null);
+  const search = useDeferredValue(typed.trim().slice(0, LIMITS.name));
+  const { rows, loading, offline, more } = useOlder('dispatches', { q: search });
+  const shipments = useRecords((records) => listShipments(records, rows, { search, status }), [rows, search, status]);
+
+  function onScan(code: string): Verdict {
+    const found = shipmentScanned(currentRecords(), code);
+    if (!found.ok) return found;
+    if (found.value) router.push(shipmentHref(found.value));
+    else {
+      setStatus(null);
+      setTyped(code);
+    }
+    return { ok: true };
+  }
+
+  return (
+    <ListScreen
+      title="Shipments"
+      sync
+      search={{ label: 'Search or scan a note', value: typed, onChange: setTyped, onScan }}
+      header={
+        <>
+          <Segmented label="Status" hideLabel options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          {offline && (
+            <Notice tone="warning" message="Older shipments are missing here until the server can be reached." />
+          )}
+        </>
+      }
+      items={shipments}
+      keyOf={(shipment) => ('dispatch' in shipment ? shipment.dispatch.id : shipment.rejection.id)}
+      renderItem={(shipment) => <ShipmentCard shipment={shipment} />}
+      loading={loading}
+      more={more ? { ...more, label: 'Older shipments' } : undefined}
+      empty={
+        status
+          ? {
+              icon: Truck,
+              title: `No ${status} shipments`,
+              action: { label: 'Show all', onPress: () => setStatus(null) },
+            }
+          : {
+              icon: Truck,
+              title: 'No shipments yet',
+              message: 'Verify a picked order, and it appears here with its note.',
+              action: { label: 'Dispatch', onPress: () => router.dismissTo('/dispatch') },
+            }
+      }
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Printer from 'lucide-react-native/icons/printer';
+import { type ReactNode, useMemo } from 'react';
+
+import { Button } from '@/components/button';
+import { Segmented } from '@/components/choices';
+import { Columns } from '@/components/columns';
+import { Notice } from '@/components/notice';
+import { type JobKind, usePrintJob } from '@/components/printing/use-print-job';
+import { Screen } from '@/components/screen';
+import { makePdf } from '@/lib/device/pdf';
+import { printPages } from '@/lib/device/print';
+import { shareFile } from '@/lib/device/share';
+import type { NoteCopy } from '@/lib/printing/note/copy';
+import { layOutNote } from '@/lib/printing/note/lay-out';
+import { PAPERS } from '@/lib/warehouse/entries';
+
+import { NotePager } from './note-pager';
+import { usePaper } from './use-paper';
+
+const PAPER_OPTIONS = PAPERS.map((paper) => ({ value: paper, label: paper }));
+
+type Props = { copy: NoteCopy; notice?: ReactNode; children?: ReactNode };
+
+/** A note's screen: its pages, and the ways to put them on paper or in a file. None of them needs the server. */
+export function NoteView({ copy, notice, children }: Props): ReactNode {
+  const { paper, choosePaper } = usePaper(copy.note.paper);
+  const printout = useMemo(() => layOutNote(copy, paper), [copy, paper]);
+  const { run, running, progress, problem } = usePrintJob();
+  const stateOf = (kind: JobKind): { busy: boolean; disabled: boolean } => ({
+    busy: running === kind,
+    disabled: running !== undefined && running !== kind,
+  });
+
+  const print = (): Promise<void> => run('print', () => printPages(printout));
+  const share = (): Promise<void> =>
+    run('pdf', async (onProgress) =>
+      shareFile({ name: printout.title, type: 'pdf', content: await makePdf(printout, onProgress) }),
+    );
+
+  return (
+    <Screen
+      title="Dispatch note"
+      back="/shipments"
+      sync
+      footer={
+        <>
+          <Notice tone="danger" message={problem} />
+          <Button icon={Printer} label="Print" onPress={print} {...stateOf('print')} />
+          <Columns>
+            <Button compact kind="secondary" label={progress ?? 'Share PDF'} onPress={share} {...stateOf('pdf')} />
+            <Button compact kind="secondary" label="Shipments" onPress={() => router.dismissTo('/shipments')} />
+          </Columns>
+        </>
+      }
+    >
+      {notice}
+      <NotePager printout={printout} />
+      <Segmented
+        label="Paper"
+        hint="Kept for this device. To save the note as a file, choose Share PDF."
+        options={PAPER_OPTIONS}
+        value={paper}
+        onChange={choosePaper}
+      />
+      {children}
+    </Screen>
+  );
+}
