@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from 'react';
+
+import { useRecords } from '@/lib/live/records';
+import { sortedBy } from '@/lib/warehouse/ordering';
+import type { Tables } from '@/lib/warehouse/records';
+
+import { type CardFace, RecordList } from './record-list';
+
+export type CatalogueTable = 'users' | 'products' | 'bins';
+
+type Props<T extends CatalogueTable> = {
+  table: T;
+  sortKey: (row: Tables[T]) => string;
+  face: (row: Tables[T]) => CardFace;
+};
+
+/** Users, products or bins: the active ones first. */
+export function CatalogueList<T extends CatalogueTable>({ table, sortKey, face }: Props<T>): ReactNode {
+  const [search, setSearch] = useState('');
+  const rows = useRecords(
+    (records) => {
+      const all = sortedBy(records.all(table), sortKey);
+      return [...all.filter(({ active }) => active), ...all.filter(({ active }) => !active)];
+    },
+    [table, sortKey],
+  );
+  const faceOf = (row: Tables[T]): CardFace => ({
+    ...face(row),
+    ...(!row.active && { badge: { label: 'Inactive', tone: 'neutral' }, tone: 'neutral' }),
+  });
+  return <RecordList table={table} rows={rows} face={faceOf} search={search} onSearch={setSearch} />;
+}

@@ -1,0 +1,68 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { Segmented } from '@/components/choices';
+import { Notice } from '@/components/notice';
+import { useOlder } from '@/lib/live/older-records';
+import { currentRecords, useRecords } from '@/lib/live/records';
+import { dayInWords } from '@/lib/warehouse/days';
+import { sortedBy } from '@/lib/warehouse/ordering';
+import { isLive } from '@/lib/warehouse/retention';
+import { counted } from '@/lib/warehouse/wording';
+
+import { LISTS } from './lists';
+import { badgesOf, linesOf, type Order, type OrderTable, partyOf } from './orders';
+import { type CardFace, RecordList } from './record-list';
+
+const VIEWS = [
+  { value: false, label: 'In progress' },
+  { value: true, label: 'All' },
+];
+
+/** Purchase or sales orders, newest first. A search looks through finished ones too. */
+export function OrderList({ table }: { table: OrderTable }): ReactNode {
+  const [search, setSearch] = useState('');
+  const [showAll, setShowAll] = useState(false);
+  const q = useDeferredValue(search.trim().slice(0, 200));
+  const all = showAll || q !== '';
+  const older = useOlder(table, { q }, all);
+  const olderRows = older.rows;
+  const rows = useRecords(
+    (records) => {
+      const held: Order[] = records.all(table).filter((order) => all || isLive(table, order));
+      const dropped = olderRows.filter(({ id }) => !records.get(table, id));
+      return sortedBy([...held, ...dropped], ({ createdAt, number }) => createdAt + number).reverse();
+    },
+    [table, all, olderRows],
+  );
+
+  return (
+    <RecordList
+      table={table}
+      rows={rows}
+      face={faceOf}
+      search={search}
+      onSearch={setSearch}
+      emptyTitle={all ? undefined : `No ${LISTS[table].title.toLowerCase()} in progress`}
+      loading={older.loading}
+      more={older.more ?? undefined}
+      header={
+        <>
+          {q === '' && <Segmented label="Show" hideLabel options={VIEWS} value={showAll} onChange={setShowAll} />}
+          {older.offline && <Notice tone="warning" message="You are offline, so older orders are missing here." />}
+        </>
+      }
+    />
+  );
+}
+
+function faceOf(order: Order): CardFace {
+  const records = currentRecords();
+  const lines = linesOf(records, order).length;
+  return {
+    code: order.number,
+    title: partyOf(order),
+    // An old order that was found on the server has no lines here until it is opened.
+    detail: [dayInWords(order.createdAt), ...(lines > 0 ? [counted(lines, 'line')] : [])].join(' · '),
+    badge: badgesOf(records, order),
+  };
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { type ComponentProps, type ReactNode, useDeferredValue, useMemo } from 'react';
+
+import { Card } from '@/components/card';
+import { ListScreen } from '@/components/list-screen';
+import type { Verdict } from '@/components/scanner/use-scan-queue';
+import { currentRecords } from '@/lib/live/records';
+import { NOUNS } from '@/lib/warehouse/lookups';
+import type { Tables } from '@/lib/warehouse/records';
+import { describeScanned, resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { matching } from '@/lib/warehouse/search';
+
+import { type AdminTable, LISTS, NEW } from './lists';
+
+export type CardFace = ComponentProps<typeof Card>;
+
+type Props<T extends AdminTable> = Pick<ComponentProps<typeof ListScreen>, 'header' | 'loading' | 'more'> & {
+  table: T;
+  /** In the order to show them. */
+  rows: Tables[T][];
+  face: (row: Tables[T]) => CardFace;
+  search: string;
+  onSearch: (search: string) => void;
+  emptyTitle?: string;
+};
+
+function recordOfCode(table: AdminTable, code: string): { id: string } | Verdict {
+  const scanned = resolveBarcode(currentRecords(), code);
+  const found =
+    'product' in scanned ? scanned.product : 'bin' in scanned ? scanned.bin : 'order' in scanned ? scanned.order : null;
+  if (found && currentRecords().get(table, found.id)) return found;
+  return { ok: false, message: `That is ${describeScanned(scanned)}. Scan a ${NOUNS[table]}.` };
+}
+
+/** A searchable list whose rows open their form. */
+export function RecordList<T extends AdminTable>(props: Props<T>): ReactNode {
+  const { table, rows, face, search, onSearch, emptyTitle, ...list } = props;
+  const { title, path, icon, importKind } = LISTS[table];
+  const sought = useDeferredValue(search);
+  const items = useMemo(() => matching(table, rows, sought), [table, rows, sought]);
+  const open = (id: string): void => router.push(`${path}/${id}`);
+
+  function openScanned(code: string): Verdict | undefined {
+    const found = recordOfCode(table, code);
+    return 'id' in found ? void open(found.id) : found;
+  }
+
+  return (
+    <ListScreen
+      title={title}
+      back="/admin"
+      action={{ label: `New ${NOUNS[table]}`, onPress: () => open(NEW) }}
+      search={{
+        label: `Search ${title.toLowerCase()}`,
+        value: search,
+        onChange: onSearch,
+        onScan: table === 'users' ? undefined : openScanned,
+      }}
+      items={items}
+      keyOf={({ id }) => id}
+      renderItem={(row) => <Card {...face(row)} onPress={() => open(row.id)} />}
+      empty={{
+        icon,
+        title: emptyTitle ?? `No ${title.toLowerCase()} yet`,
+        message: 'Add one with the + above, or import a spreadsheet.',
+        action: importKind && { label: 'Import', onPress: () => router.push(`/admin/import?kind=${importKind}`) },
+      }}
+      {...list}
+    />
+  );
+}
