@@ -3,9 +3,10 @@ const project = (platform) => ({
   roots: ['<rootDir>/tests/screens'],
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/screens-setup.tsx'],
-  // The icons' default build is ES modules, which Jest cannot load.
+  // The default builds of uuid and the icons are ES modules, which Jest cannot load.
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    '^uuid$': require.resolve('uuid'),
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 });

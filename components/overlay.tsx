@@ -3,6 +3,10 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, type View
 
 import { colors } from '@/lib/theme';
 
+import { createUseIsNewest } from './newest';
+
+const useIsOnTop = createUseIsNewest();
+
 /** How many overlays enclose a part. Scans go to the deepest one. */
 export const OverlayDepth = createContext(0);
 
@@ -11,12 +15,14 @@ type Props = { label: string; onClose: () => void; style: ViewStyle; children: R
 /** The dimmed layer beneath a sheet, dialog or drawer. A tap on it, Back or Escape closes it. */
 export function Overlay({ label, onClose, style, children }: Props): ReactNode {
   const depth = useContext(OverlayDepth);
+  const covered = !useIsOnTop();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -15,8 +15,8 @@ beforeEach(() => {
   Object.assign(phoneParts, { camera: 'granted', vibrations: 0 });
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   stopApp();
   jest.clearAllTimers();
 });
@@ -40,7 +40,7 @@ type Opening = {
 export async function openApp(server: StandInServer, options: Opening = {}) {
   const { path = '/', email = server.admin.email } = options;
   const phone = options.phone ?? standInPlatform({ send: server.send, fixedServerUrl: STAND_IN_URL });
-  cleanup();
+  await cleanupAsync();
   stopApp();
   await server.office.push();
 
