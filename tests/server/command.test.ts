@@ -1,0 +1,46 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { describe, expect, it } from 'vitest';
+import { useCommand } from '@/tests/support/server-process';
+import { callsOf, DATABASES, moveIn, scratchDatabase } from '@/tests/support/server-site';
+
+const { run, start } = useCommand();
+
+it('explains itself, and what it does not understand', async () => {
+  expect(await run(['--help'])).toEqual({ status: 0, output: expect.stringContaining('restore FILE') });
+  for (const words of [['launch'], ['backup'], ['check', 'file']]) {
+    expect(await run(words)).toEqual({ status: 2, output: expect.stringContaining('Usage:') });
+  }
+});
+
+it('names each bad setting, without repeating a password', async () => {
+  const settings = { PORT: 'eighty', DATABASE_URL: 'mysql://u:secret@db', PUBLIC_URL: 'stock', ADMIN_EMAIL: 'me' };
+  const { status, output } = await run(['start'], settings);
+  expect(status).toBe(1);
+  expect(output.match(/^\w+(?=: )/gm)!.sort()).toEqual(Object.keys(settings).sort());
+  expect(output).not.toContain('secret');
+});
+
+it('says how to sign in, and that a port is taken', async () => {
+  const server = await start({ ...(await scratchDatabase('SQLite')), ADMIN_EMAIL: 'Owner@example.com' });
+  expect(server.printed.join()).toContain('Sign in as owner@example.com');
+  const second = await run([], { ...(await scratchDatabase('SQLite')), PORT: new URL(server.url).port });
+  expect(second).toEqual({ status: 1, output: expect.stringContaining('is in use') });
+});
+
+describe.each(DATABASES)('on %s', (kind) => {
+  it('stops cleanly: a waiting device is answered, and all is there after a restart', async () => {
+    const database = await scratchDatabase(kind);
+    const server = await start({ ...database, LOG_LEVEL: 'info' });
+    const { admin, office, send } = await moveIn(server);
+    const bin = office.bin('A-01');
+    await send();
+    const since = await admin.cursor();
+    const waiting = admin.pull({ since, wait: 10 });
+    while (!server.printed.join().includes('wait=10')) await sleep(10);
+
+    expect(await server.end('SIGTERM')).toBe(0);
+    expect((await waiting).cursor).toBe(since);
+    const again = callsOf(await start(database), admin.token);
+    expect((await again.records()).get('bins', bin.id)).toEqual(bin);
+  });
+});
