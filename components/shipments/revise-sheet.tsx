@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { Notice } from '@/components/notice';
+import { HandheldScans } from '@/components/scanner/handheld-scans';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
@@ -20,6 +21,11 @@ export function ReviseSheet({ before, onClose }: { before: Dispatch; onClose: ()
   const wanted = { carrier: typed.carrier.trim(), trackingRef: typed.trackingRef.trim() || null };
   const changed = wanted.carrier !== before.carrier || wanted.trackingRef !== before.trackingRef;
   const field = refusal?.field === 'carrier' || refusal?.field === 'trackingRef' ? refusal.field : null;
+
+  function change(next: Carriage): void {
+    setTyped(next);
+    setRefusal(undefined);
+  }
 
   async function save(): Promise<void> {
     const outcome = await perform(reviseDispatch(before, wanted));
@@ -49,14 +55,8 @@ export function ReviseSheet({ before, onClose }: { before: Dispatch; onClose: ()
         </>
       }
     >
-      <CarrierFields
-        value={typed}
-        onChange={(next) => {
-          setTyped(next);
-          setRefusal(undefined);
-        }}
-        errors={field ? { [field]: refusal?.message } : undefined}
-      />
+      <CarrierFields value={typed} onChange={change} errors={field ? { [field]: refusal?.message } : undefined} />
+      <HandheldScans onScan={(trackingRef: string) => change({ ...typed, trackingRef })} />
       <Text variant="small" center>
         A change makes a new revision of the note. Earlier ones stay.
       </Text>

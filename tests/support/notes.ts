@@ -58,8 +58,8 @@ export function shipOrder(plan: NotePlan, warehouse = new TestWarehouse()) {
   return { warehouse, order, packs, dispatch, copy };
 }
 
-/** A note of so many packs, 45 to a line, in two units. */
-export function noteOfPacks(count: number, dispatch?: NotePlan['dispatch']) {
+/** So many packs, 45 to a line, in two units. */
+export function manyPacks(count: number): OrderPlan {
   const lines = Array.from({ length: Math.ceil(count / 45) }, (_, line) => ({
     sku: `SKU-${line + 1}`,
     unit: line % 2 ? 'm' : 'pcs',
@@ -68,7 +68,11 @@ export function noteOfPacks(count: number, dispatch?: NotePlan['dispatch']) {
       ...(line % 3 !== 2 && { lot: `L${line}-${pack % 4}`, expiry: '2031-03-31' }),
     })),
   }));
-  return shipOrder({ lines, dispatch });
+  return { lines };
+}
+
+export function noteOfPacks(count: number, dispatch?: NotePlan['dispatch']) {
+  return shipOrder({ ...manyPacks(count), dispatch });
 }
 
 export const SAMPLE_NOTE: NotePlan = {
@@ -128,4 +132,16 @@ export function longestNote(letters: string): NotePlan {
       },
     ],
   };
+}
+
+/** The note as it would be with only its first so many packs, for trying many lengths quickly. */
+export function withPacks(copy: NoteCopy, count: number): NoteCopy {
+  let left = count;
+  const lines = copy.note.lines.flatMap((line) => {
+    const packs = line.packs.slice(0, left);
+    left -= packs.length;
+    const sent = packs.reduce((sum, { qty }) => sum + qty, 0);
+    return packs.length > 0 ? [{ ...line, packs, sent, ordered: sent }] : [];
+  });
+  return { ...copy, note: { ...copy.note, lines } };
 }

@@ -1,3 +1,4 @@
+import type { Font } from '@/lib/printing/page';
 import { dayInWords } from '@/lib/warehouse/days';
 import { markOf, type NoteCopy } from './copy';
 import { letterhead } from './letterhead';
@@ -56,7 +57,7 @@ function addressee({ note }: NoteCopy, width: number): Band {
 
 function facts({ note, carrier, trackingRef }: NoteCopy, width: number): Band {
   const inner = width - 2 * PADDING.x;
-  const row = (cells: [label: string, value: string | null][], font = TYPE.strong): Band =>
+  const row = (cells: [label: string, value: string | null][], font: Font = TYPE.strong): Band =>
     beside(
       cells.map(([label, value], index) => {
         const pitch = inner / cells.length;
