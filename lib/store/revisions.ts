@@ -65,7 +65,10 @@ export class Revisions {
 
     const isUnchanged = (line: Line): boolean => !this.unsaved.has(line[0] + idOf(line));
     const isCurrent = (line: Line): boolean => this.records.confirmed(line[0], idOf(line))?.seq === seqOf(line);
-    const live = cleaned.filter(isCurrent).concat(lastLive).filter(isUnchanged);
+    // The note that a record has gone from this log must stay for as long as an older page holds the record.
+    const live = cleaned
+      .filter((line) => isCurrent(line) && isUnchanged(line))
+      .concat(lastLive.filter((line) => isUnchanged(line) || seqOf(line) === 0));
     const history = lastHistory.filter(isUnchanged);
     this.unsaved.forEach((change) => {
       const staysLive = change.row !== null && isLive(change.table, change.row);
