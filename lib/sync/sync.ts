@@ -18,7 +18,7 @@ interface Events {
 
 /** Push, pull and note upload for one sign-in, one role and one epoch. When any of those changes, it is replaced. */
 export class Sync {
-  /** The server answered when it was last asked. */
+  /** The last pull ran to its end, and no request has gone unanswered since. */
   online = false;
   private readonly puller: Puller;
   private readonly pushes: Lane;
@@ -84,10 +84,10 @@ export class Sync {
     if (!this.puller.cursor && (this.store.outbox[0]?.number ?? Infinity) <= this.backlog) return null;
     await this.store.historyLoad;
     const more = await this.puller.pull(this.online);
-    if (more === null) return 0;
+    if (more !== false) return 0;
     this.online = true;
-    if (!more) this.uploads.nudge();
-    return more ? 0 : PULL_GAP;
+    this.uploads.nudge();
+    return PULL_GAP;
   }
 
   private afterPush(): void {
