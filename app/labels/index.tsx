@@ -98,12 +98,10 @@ export default function LabelsScreen(): ReactNode {
       empty={{ icon: Tags, ...empty, action: { label: 'Bin labels', onPress: () => router.push('/labels/bins') } }}
       footer={
         shown === 'waiting' &&
-        batches.length > 1 && (
+        packs.length > 0 && (
           <Button
             icon={Printer}
-            label={
-              packs.length > MOST_LABELS ? `Print ${howMany(packs)}` : `Print all ${counted(packs.length, 'label')}`
-            }
+            label={packs.length > MOST_LABELS ? `Print ${howMany(packs)}` : `Print ${counted(packs.length, 'label')}`}
             onPress={() => openPacks(packs)}
           />
         )

@@ -29,7 +29,7 @@ import { counted, figure } from '@/lib/warehouse/wording';
 function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
   const { settings, chosen: sizeChosen } = useLabelSettings();
   const media = useMemo(() => mediaOf(settings), [settings]);
-  const { title, labels, parents, leftOut } = useRecords((records) => labelsOf(records, subject), [subject]);
+  const { labels, parents, leftOut } = useRecords((records) => labelsOf(records, subject), [subject]);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [copies, setCopies] = useState(1);
   const [position, setPosition] = useState(1);
@@ -39,7 +39,11 @@ function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
   const rows = useMemo(
     () => [
       ...labels.filter((label) => !tooLong.has(label)).map((label) => ({ label, chosen: ticks[label.id] ?? true })),
-      ...parents.map(({ label }) => ({ label, chosen: ticks[label.id] ?? false })),
+      ...parents.map(({ label }) => ({
+        label,
+        chosen: ticks[label.id] ?? false,
+        caption: 'The pack that it was split from',
+      })),
     ],
     [labels, parents, tooLong, ticks],
   );
@@ -47,7 +51,7 @@ function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
   const tick = useCallback((id: string, on: boolean) => setTicks((before) => ({ ...before, [id]: on })), []);
   const offered = parents.filter(({ label, outdated }) => outdated && !ticks[label.id]).map(({ label }) => label);
 
-  const job = { title, labels: chosen, settings, copies, startAt };
+  const job = { labels: chosen, settings, copies, startAt };
   const output = useLabelOutput(job);
   const printsItself = useRef(printAtOnce && sizeChosen && chosen.length > 0);
   useEffect(() => {
@@ -55,6 +59,11 @@ function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
     printsItself.current = false;
     void output.print();
   }, [output]);
+
+  function addParents(): void {
+    if (output.sent) for (const { id } of chosen) tick(id, false);
+    for (const { id } of offered) tick(id, true);
+  }
 
   const allChosen = chosen.length === rows.length;
   const sheets = media.sheet ? ` · ${counted(countPages(chosen.length, media, job), 'sheet')}` : '';
@@ -87,7 +96,7 @@ function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
       </Columns>
       <TooLongNotice labels={[...tooLong]} media={media} />
       {leftOut > 0 && <Notice message={`${figure(leftOut)} left out: empty, shipped or no longer on this device.`} />}
-      <ParentOffer parents={offered} onAdd={() => offered.forEach(({ id }) => tick(id, true))} />
+      <ParentOffer parents={offered} onAdd={addParents} />
       {rows.length > 1 && (
         <View style={styles.choosing}>
           <Text variant="strong" role="status" style={styles.count}>

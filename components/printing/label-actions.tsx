@@ -32,7 +32,11 @@ export function LabelActions({ job, output }: { job: LabelJob; output: LabelOutp
           message={`One job holds ${figure(MOST_LABELS)} labels at most. Choose fewer labels or copies.`}
         />
       )}
-      <Notice tone="danger" message={output.problem} />
+      {output.problem ? (
+        <Notice tone="danger" message={output.problem} />
+      ) : (
+        <Notice tone={output.warning ? 'warning' : 'success'} title={output.sent} message={output.warning} />
+      )}
       {output.sent ? (
         <Columns>
           <Button compact kind="secondary" label="Print again" onPress={output.print} {...state('print')} />

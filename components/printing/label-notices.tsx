@@ -11,7 +11,7 @@ export function ParentOffer({ parents, onAdd }: { parents: PackLabel[]; onAdd: (
   if (!first) return null;
   const message =
     parents.length === 1
-      ? `The pack that was split, ${first.barcode}, now holds ${figure(first.qty)} ${first.unit}.`
+      ? `The pack that was split, ${first.barcode}, now holds ${figure(first.qty)}\u00a0${first.unit}.`
       : `${counted(parents.length, 'pack')} that were split now hold less than their labels say.`;
   return (
     <Notice tone="warning" message={message}>

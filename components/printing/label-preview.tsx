@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '@/components/text';
 import { describeLabel, type Label } from '@/lib/printing/labels/label';
 import { layOutLabel } from '@/lib/printing/labels/lay-out';
 import type { Media } from '@/lib/printing/labels/stocks';
@@ -32,11 +33,13 @@ export function LabelPreview({ label, media, edge = colors.white }: Props): Reac
 
 interface ChoiceProps extends Omit<Props, 'edge'> {
   chosen: boolean;
+  caption?: string;
   onChoose: (id: string, chosen: boolean) => void;
 }
 
 /** A preview that a tap takes into the print job, or out of it. */
-export const LabelChoice = memo(function LabelChoice({ label, media, chosen, onChoose }: ChoiceProps): ReactNode {
+export const LabelChoice = memo(function LabelChoice(props: ChoiceProps): ReactNode {
+  const { label, media, chosen, caption, onChoose } = props;
   return (
     <Pressable
       role="checkbox"
@@ -51,6 +54,11 @@ export const LabelChoice = memo(function LabelChoice({ label, media, chosen, onC
       <View style={[styles.tick, chosen && styles.ticked]}>
         {chosen && <Check size={16} strokeWidth={3.5} color={colors.white} />}
       </View>
+      {caption && (
+        <Text variant="small" center style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </Pressable>
   );
 });
@@ -58,6 +66,7 @@ export const LabelChoice = memo(function LabelChoice({ label, media, chosen, onC
 const styles = StyleSheet.create({
   label: { alignSelf: 'center', overflow: 'hidden', borderWidth: EDGE, borderRadius: 12, ...shadows.light },
   choice: { alignSelf: 'center', marginTop: space.sm },
+  caption: { marginTop: space.xs },
   leftOut: { opacity: 0.55 },
   tick: {
     position: 'absolute',

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { toast } from '@/components/toast';
 import { makePdf } from '@/lib/device/pdf';
 import { printPages } from '@/lib/device/print';
 import { shareFile } from '@/lib/device/share';
@@ -7,6 +6,7 @@ import { perform } from '@/lib/live/records';
 import type { Label } from '@/lib/printing/labels/label';
 import { layOutLabels, type JobOptions } from '@/lib/printing/labels/lay-out';
 import type { LabelSettings, ThermalDpi } from '@/lib/printing/labels/settings';
+import { titleOf } from '@/lib/printing/labels/subject';
 import type { Printout } from '@/lib/printing/page';
 import { pagesToZpl } from '@/lib/printing/zpl';
 import { markLabelsSent } from '@/lib/warehouse/actions/labels';
@@ -14,40 +14,45 @@ import { counted } from '@/lib/warehouse/wording';
 import { usePrintJob, type PrintJob } from './use-print-job';
 
 export interface LabelJob extends JobOptions {
-  title: string;
   labels: Label[];
   settings: LabelSettings;
 }
 
 export interface LabelOutput extends Omit<PrintJob, 'run'> {
-  /** Some labels have left this screen, by any of the three ways. */
-  sent: boolean;
+  /** Set once these very labels have left: "3 labels sent to print". */
+  sent?: string;
+  warning?: string;
   print: () => Promise<void>;
   sharePdf: () => Promise<void>;
   shareZpl: (dpi: ThermalDpi) => Promise<void>;
 }
 
 /** The ways in which labels leave the app. Packs are marked as sent only once the dialog or the file was handed over. */
-export function useLabelOutput({ title, labels, settings, ...options }: LabelJob): LabelOutput {
+export function useLabelOutput({ labels, settings, ...options }: LabelJob): LabelOutput {
   const { run, ...state } = usePrintJob();
-  const [sent, setSent] = useState(false);
+  const [last, setLast] = useState<{ job: string; sent?: string; warning?: string }>();
+  const thisJob = JSON.stringify([labels.map(({ id }) => id), settings.size, options]);
+  const title = titleOf(labels);
   const printout = (): Printout => ({ title, pages: layOutLabels(labels, settings, options) });
 
   async function recordSent(how: string): Promise<void> {
-    setSent(true);
     const packs = labels.flatMap((label) => (label.kind === 'pack' ? [{ id: label.id, qty: label.qty }] : []));
     const outcome = packs.length > 0 ? await perform(markLabelsSent(packs)) : undefined;
-    if (outcome?.ok === false) toast(`The labels stay in “Labels to print”. ${outcome.refusal.message}`, 'warning');
-    else toast(`${counted(labels.length * (options.copies ?? 1), 'label')} ${how}`);
+    setLast({
+      job: thisJob,
+      sent: `${counted(labels.length * (options.copies ?? 1), 'label')} ${how}`,
+      warning: outcome?.ok === false ? `They stay in “Labels to print”. ${outcome.refusal.message}` : undefined,
+    });
   }
 
   return {
     ...state,
-    sent,
+    sent: last?.job === thisJob ? last.sent : undefined,
+    warning: last?.job === thisJob ? last.warning : undefined,
     print: () =>
       run('print', async () => {
         if (await printPages(printout())) await recordSent('sent to print');
-        else toast('Nothing was printed. With no printer, share the PDF.', 'warning');
+        else setLast({ job: thisJob, warning: 'Nothing was printed. With no printer, share the PDF.' });
       }),
     sharePdf: () =>
       run('pdf', async (onProgress) => {

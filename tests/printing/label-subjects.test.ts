@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { sentBatches, waitingBatches } from '@/lib/printing/labels/batches';
-import { labelsOf } from '@/lib/printing/labels/subject';
+import { labelsOf, titleOf } from '@/lib/printing/labels/subject';
 import { markLabelsSent } from '@/lib/warehouse/actions/labels';
 import { undoReceipt } from '@/lib/warehouse/actions/receiving';
 import { TestWarehouse } from '@/tests/support/warehouse';
@@ -25,8 +25,8 @@ function splitFourFromTen() {
 
 test("a receipt's labels come in the order of its boxes, with the lot and the expiry day as entered", () => {
   const packs = receive(115, 10, { lot: 'L1', expiry: '2099-03-01' });
-  const { title, labels } = labelsOf(warehouse.records, { receiptId: packs[0].receiptId! });
-  expect(title).toBe('Labels PO-1');
+  const { labels } = labelsOf(warehouse.records, { receiptId: packs[0].receiptId! });
+  expect(titleOf(labels)).toBe('Labels PO-1');
   expect(labels.map(({ barcode }) => barcode)).toEqual(packs.map(({ barcode }) => barcode));
   expect(labels.at(-1)).toMatchObject({
     sku: 'BOLT-M8',

@@ -61,7 +61,8 @@ function footer(label: PackLabel, largest: Font, { x, y, width }: Omit<Area, 'he
   const rest = width - side - code - 1;
   const small = font('sans', TYPE.footer * Math.max(scale, 0.8));
   const dated = `Received ${label.received}`;
-  const date = shrunk(measureText(dated, small) + 2 <= side ? dated : label.received, small, side);
+  const roomy = measureText(dated, font('sans', small.size * 0.85)) <= side - 2;
+  const date = roomy ? shrunk(dated, small, side - 2) : shrunk(label.received, small, side);
   const position = shrunk(label.position ?? '', { ...small, face: 'bold' }, rest);
   const onBaseline = (type: Font): number => y + 0.9 * (largest.size - type.size) * MM_PER_POINT;
   return [

@@ -13,8 +13,6 @@ export const labelSubject = z.union([
 export type LabelSubject = z.infer<typeof labelSubject>;
 
 export interface SubjectLabels {
-  /** Names the print job and its file. */
-  title: string;
   labels: Label[];
   /** The packs that these were split from. Their boxes may still show the quantity before the split. */
   parents: { label: PackLabel; outdated: boolean }[];
@@ -59,27 +57,30 @@ function parentsOf(records: Holdings, packs: Pack[]): SubjectLabels['parents'] {
   });
 }
 
-function packsTitle(labels: PackLabel[]): string {
+/** Names a print job and its file. */
+export function titleOf(labels: Label[]): string {
   const [first] = labels;
+  if (first?.kind === 'bin') return labels.length === 1 ? `Bin ${first.code}` : 'Bin labels';
   if (first && labels.length === 1) return `Label ${first.barcode}`;
-  const oneOrder = first?.poNumber && labels.every((label) => label.poNumber === first.poNumber);
-  return oneOrder ? `Labels ${first.poNumber}` : 'Pack labels';
+  const order = first?.poNumber;
+  return order && labels.every((label) => label.kind === 'pack' && label.poNumber === order)
+    ? `Labels ${order}`
+    : 'Pack labels';
 }
 
 export function labelsOf(records: Holdings, subject: LabelSubject): SubjectLabels {
   if ('binIds' in subject) {
     const ids = [...new Set(subject.binIds)];
     const labels = present(ids.map((id) => records.get('bins', id))).map(binLabel);
-    const title = labels.length === 1 ? `Bin ${labels[0]?.code}` : 'Bin labels';
-    return { title, labels, parents: [], leftOut: ids.length - labels.length };
+    return { labels, parents: [], leftOut: ids.length - labels.length };
   }
   if ('receiptId' in subject) {
     const packs = records.find('packsByReceipt', subject.receiptId);
     const labels = packLabels(records, inReceiptOrder(records, packs.filter(isOnHand)));
-    return { title: packsTitle(labels), labels, parents: [], leftOut: packs.length - labels.length };
+    return { labels, parents: [], leftOut: packs.length - labels.length };
   }
   const ids = [...new Set(subject.packIds)];
   const packs = present(ids.map((id) => records.get('packs', id)));
   const labels = packLabels(records, packs);
-  return { title: packsTitle(labels), labels, parents: parentsOf(records, packs), leftOut: ids.length - labels.length };
+  return { labels, parents: parentsOf(records, packs), leftOut: ids.length - labels.length };
 }
