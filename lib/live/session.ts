@@ -1,3 +1,4 @@
+import type { CodeSent } from '@/lib/sync/device';
 import type { Platform } from '@/lib/sync/platform';
 import { strandedQueues, type StrandedQueue } from '@/lib/sync/status';
 import type { User } from '@/lib/warehouse/records';
@@ -28,7 +29,7 @@ export function setServerUrl(url: string): Promise<Outcome<void>> {
   return runningDevice().setServerUrl(url);
 }
 
-export function requestCode(email: string): Promise<Outcome<void>> {
+export function requestCode(email: string): Promise<Outcome<CodeSent>> {
   return runningDevice().requestCode(email);
 }
 

@@ -12,6 +12,8 @@ const SCAN_INDEXES: IndexName[] = [
   'packByBarcode',
   'packsByBin',
   'packsOnHandByProduct',
+  'packsBySoLine',
+  'packsToLabel',
   'productBySku',
   'productByBarcode',
   'productByCartonBarcode',

@@ -15,6 +15,10 @@ const NOTICES = {
   inactive: 'Your account is disabled – contact your administrator.',
 };
 
+export interface CodeSent {
+  sentTo: 'mail' | 'console';
+}
+
 const DONE: Outcome<void> = { ok: true, value: undefined };
 
 function failure(error: unknown): Outcome<never> {
@@ -97,9 +101,11 @@ export class Device {
     });
   }
 
-  requestCode(email: string): Promise<Outcome<void>> {
+  requestCode(email: string): Promise<Outcome<CodeSent>> {
     const link = new ServerLink(this.platform, this.serverUrl ?? '');
-    return link.json('POST', '/auth/request', { body: { email } }).then(() => DONE, failure);
+    return link
+      .json<CodeSent>('POST', '/auth/request', { body: { email } })
+      .then((value) => ({ ok: true, value }), failure);
   }
 
   signIn(email: string, code: string): Promise<Outcome<void>> {

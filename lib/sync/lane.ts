@@ -1,4 +1,5 @@
 import type { Platform } from './platform';
+import { ServerError } from './server-link';
 
 const FIRST_RETRY = 1000;
 const LONGEST_RETRY = 30_000;
@@ -17,7 +18,7 @@ export class Lane {
   private cancelTimer: (() => void) | null = null;
 
   constructor(
-    private readonly platform: Pick<Platform, 'clock' | 'randomBytes'>,
+    private readonly platform: Pick<Platform, 'clock' | 'randomBytes' | 'reportFault'>,
     private readonly step: Step,
     private readonly onOutcome: (recovered: boolean) => void,
   ) {}
@@ -56,6 +57,7 @@ export class Lane {
     } catch (error) {
       this.error = error instanceof Error ? error : new Error(String(error));
       delay = this.backOff();
+      if (!(error instanceof ServerError)) this.platform.reportFault(error);
     }
     if (this.wanted === 'hurried' || (this.wanted && delay === null)) delay = 0;
     this.running = false;

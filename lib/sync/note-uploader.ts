@@ -37,7 +37,11 @@ export class NoteUploader {
         } catch (error) {
           if (error instanceof ServerError && error.code === 'unreachable') throw error;
           const cause = error instanceof Error ? error.message : String(error);
-          failure = new Error(`Dispatch note ${dispatch.note.number} is not yet on the server. ${cause}`);
+          failure = new ServerError(
+            `Dispatch note ${dispatch.note.number} is not yet on the server. ${cause}`,
+            0,
+            'not_uploaded',
+          );
         }
       }
     }
