@@ -26,6 +26,6 @@ export function LineFigures({ line }: { line: POLine }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
-  cell: { flexGrow: 1, minWidth: 72 },
+  cell: { minWidth: '28%' },
   quiet: { color: colors.muted, fontWeight: '500' },
 });

@@ -13,9 +13,9 @@ import { counted, figure } from '@/lib/warehouse/wording';
 
 import { useDelivery } from './use-delivery';
 
-type Props = { order: PurchaseOrder; onPress?: () => void; actions?: ReactNode };
+type Props = { order: PurchaseOrder; onPress?: () => void; corner?: ReactNode; actions?: ReactNode };
 
-export function OrderCard({ order, onPress, actions }: Props): ReactNode {
+export function OrderCard({ order, onPress, ...controls }: Props): ReactNode {
   const { lines, linesDone, ordered, received } = useRecords(
     (records) => progressOf(records.find('poLinesByOrder', order.id)),
     [order.id],
@@ -38,10 +38,10 @@ export function OrderCard({ order, onPress, actions }: Props): ReactNode {
     <Card
       code={order.number}
       title={order.supplier}
-      detail={`Ordered ${dayInWords(order.createdAt)}`}
+      detail={onPress && `Ordered ${dayInWords(order.createdAt)}`}
       badge={badges}
       onPress={onPress}
-      actions={actions}
+      {...controls}
     >
       {/* An old order that was found on the server has no lines here until it is opened. */}
       {lines > 0 && (

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { SwitchRow } from '@/components/choices';
 import { askReason } from '@/components/confirm';
 import { Notice } from '@/components/notice';
@@ -11,6 +12,7 @@ import { toast } from '@/components/toast';
 import { signalRefusal } from '@/lib/device/haptics';
 import { perform } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';
+import { colors } from '@/lib/theme';
 import { closeShort, reopenPurchaseOrder } from '@/lib/warehouse/actions/orders';
 import { updateRecord } from '@/lib/warehouse/actions/records';
 import type { Action } from '@/lib/warehouse/actions/scene';
@@ -87,7 +89,7 @@ export function ManageOrder({ order }: Props): ReactNode {
 
   return (
     <>
-      <Button compact kind="secondary" label="Manage" onPress={() => setOpen(true)} />
+      <IconButton label="Manage order" icon={Settings} fill={colors.navyTint} onPress={() => setOpen(true)} />
       <Sheet title={order.number} visible={open} onClose={() => setOpen(false)}>
         <SwitchRow
           label="Allow over-receipt"

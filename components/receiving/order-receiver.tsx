@@ -5,7 +5,6 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { OrderWarning } from '@/components/attention/order-warning';
 import { Button } from '@/components/button';
 import { Segmented } from '@/components/choices';
-import { Columns } from '@/components/columns';
 import { confirm } from '@/components/confirm';
 import { ListScreen } from '@/components/list-screen';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
@@ -84,18 +83,13 @@ export function OrderReceiver({ order }: { order: PurchaseOrder }): ReactNode {
     { value: 'lines', label: `Lines (${figure(lines.length)})` },
     { value: 'receipts', label: `Receipts (${figure(receipts.length)})` },
   ] as const;
-  const actions = (severalWait || isAdmin) && (
-    <Columns minWidth={110}>
-      {severalWait && (
-        <Button
-          compact
-          kind="secondary"
-          label="Receive all"
-          onPress={() => router.navigate(`/receive/delivery/${order.id}?all=1`)}
-        />
-      )}
-      {isAdmin && <ManageOrder order={order} />}
-    </Columns>
+  const receiveAll = severalWait && (
+    <Button
+      compact
+      kind="secondary"
+      label="Receive all"
+      onPress={() => router.navigate(`/receive/delivery/${order.id}?all=1`)}
+    />
   );
 
   return (
@@ -106,7 +100,7 @@ export function OrderReceiver({ order }: { order: PurchaseOrder }): ReactNode {
       keepAwake
       header={
         <>
-          <OrderCard order={order} actions={actions} />
+          <OrderCard order={order} corner={isAdmin && <ManageOrder order={order} />} actions={receiveAll} />
           <OrderWarning orderId={order.id} />
           <StoppedOrderNotice order={order} />
           <SearchPill label="Find or scan a product" value={typed} onChange={onSearch} onScan={onScan} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
-import { space, type Tone, tones } from '@/lib/theme';
+import { colors, radii, space, type Tone, tones } from '@/lib/theme';
 
 type Props = { headline: string; detail?: string; tone?: Tone };
 
@@ -29,7 +29,13 @@ export function PackPreview({ headline, detail, tone = 'info' }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: 2 },
+  preview: {
+    gap: 2,
+    paddingVertical: 10,
+    paddingHorizontal: space.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.white,
+  },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   words: { flexShrink: 1 },
 });

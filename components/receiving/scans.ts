@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 
 import type { Verdict } from '@/components/scanner/use-scan-queue';
+import { requireOnHand } from '@/lib/warehouse/actions/storing';
+import { attempt } from '@/lib/warehouse/refusal';
 import { describeScanned, type Scanned } from '@/lib/warehouse/resolve-barcode';
 
 export function refuseScan(scanned: Scanned, advice: string): Verdict {
-  if (scanned.kind === 'pack' && scanned.pack.voided)
-    return { ok: false, message: `${scanned.pack.barcode} is void: its receipt was undone. Take the label off.` };
+  if (scanned.kind === 'pack' && scanned.pack.voided) return attempt(() => requireOnHand(scanned.pack));
   return { ok: false, message: `That is ${describeScanned(scanned)}. ${advice}` };
 }
 
