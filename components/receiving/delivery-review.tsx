@@ -130,7 +130,6 @@ export function DeliveryReview({ order, all }: Props): ReactNode {
   );
   const footer = (
     <>
-      <Notice tone="danger" title={problem ? 'Not received' : undefined} message={problem} />
       {faulty > 0 ? (
         <PackPreview tone="danger" headline={`${counted(faulty, 'line')} cannot be received`} />
       ) : (
@@ -140,6 +139,7 @@ export function DeliveryReview({ order, all }: Props): ReactNode {
           detail={`${counted(units, 'unit')} on ${order.number}`}
         />
       )}
+      <Notice tone="danger" title={problem ? 'Not received' : undefined} message={problem} />
       <Button
         icon={Printer}
         label={receiveLabel(packs > 0)}

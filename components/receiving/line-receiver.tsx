@@ -96,13 +96,13 @@ export function LineReceiver({ order, ticked, ...item }: Props): ReactNode {
 
   const footer = (
     <>
-      <Notice tone="danger" title={problem ? 'Not received' : undefined} message={problem} />
       <LinePreview
         rows={soFar}
         damaged={damagedUnits(typed.damaged)}
         outstanding={booking ? null : outstanding(line)}
         obstacle={obstacle}
       />
+      <Notice tone="danger" title={problem ? 'Not received' : undefined} message={problem} />
       {joinsDelivery ? (
         <Button
           label={isChosen ? 'Save to delivery' : 'Add to delivery'}

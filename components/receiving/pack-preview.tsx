@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
-import { colors, radii, space, type Tone, tones } from '@/lib/theme';
+import { colors, space, type Tone, tones } from '@/lib/theme';
 
 type Props = { headline: string; detail?: string; tone?: Tone };
 
@@ -29,13 +29,8 @@ export function PackPreview({ headline, detail, tone = 'info' }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    gap: 2,
-    paddingVertical: 10,
-    paddingHorizontal: space.md,
-    borderRadius: radii.field,
-    backgroundColor: colors.white,
-  },
+  // The rule marks the edge that the form scrolls behind.
+  preview: { gap: 2, marginTop: -space.md, paddingTop: space.md, borderTopWidth: 1.5, borderColor: colors.pink },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   words: { flexShrink: 1 },
 });

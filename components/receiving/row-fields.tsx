@@ -23,7 +23,13 @@ type Props = {
 
 /** So many units at one pack size, of one lot. */
 export function RowFields({ control, index, unit, withLot, onRemove }: Props): ReactNode {
-  const expiry = useWatch({ control, name: `rows.${index}.expiry` });
+  const [qty = '', packSize = '', expiry] = useWatch({
+    control,
+    name: [`rows.${index}.qty`, `rows.${index}.packSize`, `rows.${index}.expiry`],
+  });
+  // No digit may be cut off: the unit gives way first, and then each field takes the whole width.
+  const stacked = qty.length > 8 || packSize.length > 5;
+  const suffix = stacked || qty.length + Math.min(unit.length, 8) / 2 <= 8 ? unit : undefined;
   const row = `Row ${index + 1}`;
   return (
     <View role={onRemove && 'group'} aria-label={onRemove && row} style={[styles.fields, onRemove && styles.ruled]}>
@@ -34,8 +40,8 @@ export function RowFields({ control, index, unit, withLot, onRemove }: Props): R
         </View>
       )}
       <View style={styles.pair}>
-        <View style={styles.quantity}>
-          <FormNumber control={control} name={`rows.${index}.qty`} label="Quantity received" suffix={unit} />
+        <View style={[styles.quantity, stacked && styles.whole]}>
+          <FormNumber control={control} name={`rows.${index}.qty`} label="Quantity received" suffix={suffix} />
         </View>
         <View style={styles.size}>
           <FormNumber control={control} name={`rows.${index}.packSize`} label="Pack size" />
@@ -66,5 +72,6 @@ const styles = StyleSheet.create({
   },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   quantity: { flexGrow: 3, flexBasis: 180 },
+  whole: { flexBasis: '100%' },
   size: { flexGrow: 2, flexBasis: 110 },
 });

@@ -11,6 +11,12 @@ import { outstanding } from './rules/receiving';
 export const MOST_ROWS = 50;
 
 export const deliveryNoteField = field.optionalText('Delivery note number', LIMITS.barcode);
+const typedPackSize = z
+  .string()
+  .trim()
+  .min(1, 'Enter a pack size.')
+  .transform(field.typedNumber)
+  .pipe(packSizeQuantity);
 const damagedQuantity = field.quantity('Damaged units', 0);
 
 const typedRow = z.object({
@@ -61,7 +67,7 @@ export const lineFormSchema = typedLine.transform((form, context): CountedLine =
   const refused = damaged > 0 ? { qty: damaged, reason: read(field.reason, form.damageReason, 'damageReason') } : null;
   const rows = goodRows(form).map((row, index) => ({
     qty: read(receivedQuantity, field.typedNumber(row.qty), 'rows', index, 'qty'),
-    packSize: read(packSizeQuantity, field.typedNumber(row.packSize), 'rows', index, 'packSize'),
+    packSize: read(typedPackSize, row.packSize, 'rows', index, 'packSize'),
     lot: read(field.lot, row.lot, 'rows', index, 'lot'),
     expiry: read(field.day.nullable(), row.expiry, 'rows', index, 'expiry'),
   }));

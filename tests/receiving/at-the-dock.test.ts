@@ -126,11 +126,15 @@ describe("a line's form", () => {
     ]);
   });
 
-  test.each(['0', '-1', '2.5', 'abc', '', '1e3'])('refuses "%s" beside each field that holds it', (typed) => {
+  test.each(['0', '-1', '2.5', 'abc', '1e3'])('refuses "%s" beside each field that holds it', (typed) => {
     expect(faults(form({ rows: [row({ packSize: typed }), row({ qty: typed })] }))).toEqual([
       'rows.0.packSize: Pack size must be a whole number, 1 or more.',
       'rows.1.qty: Quantity received must be a whole number, 1 or more.',
     ]);
+  });
+
+  test('asks for a pack size that was left blank', () => {
+    expect(faults(form({ rows: [row({ packSize: ' ' })] }))).toEqual(['rows.0.packSize: Enter a pack size.']);
   });
 
   test('damaged units need a count and a reason, and may be all that came', () => {
