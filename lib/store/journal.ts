@@ -67,6 +67,12 @@ export class Journal {
     await this.remove(this.actions.filter((action) => isAcknowledged(action, warehouse)));
   }
 
+  /** Stores those of the actions that are still in the journal as they now are. */
+  async rewrite(changed: Pick<Set<QueuedAction>, 'has'>): Promise<void> {
+    const pairs = this.actions.filter((action) => changed.has(action)).map(journalEntry);
+    if (pairs.length > 0) await this.platform.storage.set(pairs);
+  }
+
   async remove(actions: QueuedAction[]): Promise<void> {
     if (actions.length === 0) return;
     await this.platform.storage.remove(actions.map(({ number }) => PREFIX + number));

@@ -48,7 +48,9 @@ export class SentActions {
     }
     const filed = actions.slice(0, texts.length);
     const lastNumber = Math.max(...filed.map(({ number }) => number));
-    const answeredAt = Math.max(...filed.map(({ answer }) => answer?.at ?? 0));
+    let answeredAt = Math.max(...filed.map(({ answer }) => answer?.at ?? 0));
+    // If the app was killed halfway through removing these from the journal, a page with more of them has this key.
+    while (this.pages.some((page) => page.lastNumber === lastNumber && page.answeredAt === answeredAt)) answeredAt += 1;
     const key = `${PREFIX}${lastNumber}/${answeredAt}/${warehouse}`;
     await insisting(() => this.platform.storage.set([[key, `[${texts.join()}]`]]), makeRoom);
     this.pages.push(describe(key));

@@ -168,14 +168,14 @@ export class Store {
     this.announce(true);
   }
 
-  async acknowledge(verdicts: Map<QueuedAction, 'applied' | RefusalCode>, warehouse: string): Promise<void> {
+  acknowledge(verdicts: Map<QueuedAction, 'applied' | RefusalCode>, warehouse: string): void {
     const at = this.platform.clock.now();
     verdicts.forEach((verdict, action) => (action.answer = { verdict, warehouse, at }));
     this.outbox = this.outbox.filter((action) => !verdicts.has(action));
     this.announce(false);
     this.housekeeper.saveSoon();
     // If this is lost the actions are sent again, which changes nothing.
-    await this.platform.storage.set(Array.from(verdicts.keys(), journalEntry)).catch(() => undefined);
+    this.housekeeper.alone(() => this.journal.rewrite(verdicts)).catch(() => undefined);
   }
 
   /** The signed-in user's own actions, whether sent or not. */

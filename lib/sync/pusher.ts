@@ -40,7 +40,7 @@ export class Pusher {
       first += action.entries.length;
       verdicts.set(action, answer?.status === 'rejected' ? answer.reason : 'applied');
     }
-    await this.store.acknowledge(verdicts, this.warehouse);
+    this.store.acknowledge(verdicts, this.warehouse);
     return true;
   }
 

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { SIZES } from '@/lib/store/platform';
+import { countScanError } from '@/lib/warehouse/actions/picking';
 import { createRecord } from '@/lib/warehouse/actions/records';
 import { putAway } from '@/lib/warehouse/actions/storing';
 import { smallWarehouse } from '@/tests/support/stand-in-device';
@@ -85,6 +87,26 @@ test('an action too large for one push, or for Android to read back, is refused 
   });
   expect([many, heavy]).toMatchObject([{ refusal: { code: 'too_many' } }, { refusal: { code: 'too_many' } }]);
   expect(admin.badge).toBe('Synced');
+});
+
+test('a kill while they are being packed away loses none of the actions that a restore would need', async () => {
+  const { phone, time, order } = await smallWarehouse();
+  const picker = await phone(undefined, { sizes: { ...SIZES, filedTogether: 2 } });
+  picker.setReachable(false);
+  for (let count = 0; count < 3; count += 1) await picker.act(countScanError(order.id));
+  const { storage } = picker.platform;
+  storage.beforeWrite = (key) =>
+    key === 'action/2' && !storage.values.has('action/1') ? new Promise(() => {}) : undefined;
+  picker.setReachable(true);
+  await time.advance(3000);
+
+  storage.beforeWrite = () => undefined;
+  await picker.restart();
+  await time.finish(picker.device.store.historyLoad);
+  const { store } = picker.device;
+  await store.housekeeper.save();
+  await store.update({ warehouse: `${store.profile.warehouse}-restored` });
+  expect(store.outbox.map(({ number }) => number)).toEqual([1, 2, 3]);
 });
 
 test('acknowledged actions are packed into a few keys, and kept for seven days', async () => {

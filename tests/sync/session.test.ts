@@ -39,6 +39,18 @@ test.each([
   expect([shared.badge, server.records.get('packs', received[1].id).binId]).toEqual(['Synced', binA.id]);
 });
 
+test('signing out leaves nothing acknowledged behind, even while an answer is being stored', async () => {
+  const { phone, time, received, binA } = await smallWarehouse();
+  const picker = await phone();
+  await picker.act(putAway(received[0], binA));
+  let slowWrites = 1;
+  picker.platform.storage.beforeWrite = () => (slowWrites-- > 0 ? time.sleep(500) : undefined);
+  await time.advance(10);
+  await time.finish(picker.device.signOut());
+  await time.advance(2000);
+  expect([...picker.platform.storage.values.keys()]).toEqual(['profile']);
+});
+
 test('a colleague on staff neither sees, sends nor discards what was left behind', async () => {
   const { shared, office, time, picker, received } = await signedOutBy(401);
   office.user('other@example.com');
