@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/button';
+import { confirm } from '@/components/confirm';
 import { FormNumber, FormText } from '@/components/form-fields';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -39,7 +40,18 @@ export function AdjustForm({ pack, onAdjusted, onOtherPack }: Props): ReactNode 
     [pack],
   );
   const hint = changeInWords(held, typedNumber(useWatch({ control: form.control, name: 'qty' })));
-  useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  useLeaveGuard(isDirty);
+
+  async function startOver(): Promise<void> {
+    const question = {
+      title: 'Discard this count?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      danger: true,
+    };
+    if (!isDirty || (await confirm(question))) onOtherPack();
+  }
 
   async function save(): Promise<void> {
     const saved = await form.save((fields) => adjustPack(counted, fields.qty, fields.reason));
@@ -82,7 +94,7 @@ export function AdjustForm({ pack, onAdjusted, onOtherPack }: Props): ReactNode 
         label="Reason"
         hint="It stays in the pack’s history, with your name."
       />
-      <Button compact kind="secondary" label="Another pack" onPress={onOtherPack} />
+      <Button compact kind="secondary" label="Another pack" onPress={startOver} />
     </Screen>
   );
 }

@@ -75,9 +75,12 @@ function Form<T extends OrderTable, Typed extends FieldValues>(
   const form = useAdminForm(props.schema, start.values);
   const editor = useOrderLines(start.lines, locked);
   const leave = useLeaveGuard((form.formState.isDirty || editor.changed) && !locked);
+  // What was said of one set of lines does not hold for the next.
+  const [triedLines, setTriedLines] = useState(editor.lines);
   const close = (): void => leave(() => goBack(path));
 
   async function save(): Promise<void> {
+    setTriedLines(editor.lines);
     const saved = await form.save((fields) => props.save({ ...fields, lines: editor.lines }, before));
     if (!saved) return;
     toast(`${saved.fields.number} saved`);
@@ -112,7 +115,7 @@ function Form<T extends OrderTable, Typed extends FieldValues>(
       footer={
         !locked && (
           <>
-            <Notice tone="danger" message={form.problem} />
+            <Notice tone="danger" message={triedLines === editor.lines ? form.problem : null} />
             <Columns>
               <Button kind="secondary" icon={Plus} label="Line" name="Add a line" onPress={editor.chooseProduct} />
               <Button label="Save" onPress={save} />

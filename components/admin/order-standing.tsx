@@ -89,10 +89,8 @@ export function OrderStanding({ order, onDeleted }: { order: Order; onDeleted: (
         onPress={() => router.navigate(shipmentHref(dispatchId))}
       />
     ),
-    mayCancel && (
-      <Button key="cancel" compact kind="danger" label="Cancel" name="Cancel order" onPress={() => cancel(order)} />
-    ),
-    isDraft && <Button key="delete" compact kind="danger" label="Delete" name="Delete draft" onPress={remove} />,
+    mayCancel && <Button key="cancel" compact kind="danger" label="Cancel order" onPress={() => cancel(order)} />,
+    isDraft && <Button key="delete" compact kind="danger" label="Delete draft" onPress={remove} />,
   ].filter(Boolean);
 
   return (

@@ -15,7 +15,7 @@ import { figure } from '@/lib/warehouse/wording';
 
 import { LineSheet } from './line-sheet';
 
-/** Past this, a new line lands out of sight, and the lines get a search. */
+/** Past this, the lines get a search. */
 export const FEW_LINES = 5;
 
 function doneOn(records: Holdings, { id = '' }: Partial<LineFields> = {}): { qty: number; words: string } {
@@ -100,8 +100,8 @@ export function useOrderLines(initial: LineFields[], locked: boolean): OrderLine
   function saveLine({ product, line }: NonNullable<typeof open>, qtyOrdered: number): void {
     if (line) return finish(lines.map((each) => (each === line ? { ...line, qtyOrdered } : each)));
     finish([...lines, { productId: product.id, qtyOrdered }]);
-    if (lines.length >= FEW_LINES)
-      toast(`Line ${figure(lines.length + 1)}: ${figure(qtyOrdered)} × ${product.sku}`, 'info');
+    // The new line may land out of sight.
+    toast(`Line ${figure(lines.length + 1)}: ${figure(qtyOrdered)} × ${product.sku}`, 'info');
   }
 
   function onScan(code: string): Verdict | undefined {

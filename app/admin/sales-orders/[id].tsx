@@ -30,13 +30,7 @@ export default function SalesOrderScreen(): ReactNode {
               autoCapitalize="characters"
               editable={editable}
             />
-            <FormText
-              control={control}
-              name="reference"
-              label="Their reference"
-              placeholder="Optional"
-              editable={editable}
-            />
+            <FormText control={control} name="reference" label="Reference" placeholder="Optional" editable={editable} />
           </Columns>
           <FormText control={control} name="customer" label="Customer" autoCapitalize="words" editable={editable} />
           <FormText

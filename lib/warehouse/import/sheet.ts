@@ -82,5 +82,9 @@ export function readSheet(bytes: Uint8Array, columns: Columns): Sheet {
   });
 
   const used = new Set(header.places.values());
-  return { rows, ignoredColumns: header.cells.filter((name, place) => name && !used.has(place)) };
+  const ignoredColumns = header.cells.slice(0, named).flatMap((name, place) => {
+    if (used.has(place)) return [];
+    return name || (found.some(({ cells }) => cells[place]) ? `column ${place + 1}` : []);
+  });
+  return { rows, ignoredColumns };
 }
