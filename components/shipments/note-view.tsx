@@ -3,7 +3,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo } from 'react';
 
 import { Button } from '@/components/button';
-import { Segmented } from '@/components/choices';
 import { Columns } from '@/components/columns';
 import { Notice } from '@/components/notice';
 import { type JobKind, usePrintJob } from '@/components/printing/use-print-job';
@@ -13,12 +12,9 @@ import { printPages } from '@/lib/device/print';
 import { shareFile } from '@/lib/device/share';
 import type { NoteCopy } from '@/lib/printing/note/copy';
 import { layOutNote } from '@/lib/printing/note/lay-out';
-import { PAPERS } from '@/lib/warehouse/entries';
 
 import { NotePager } from './note-pager';
 import { usePaper } from './use-paper';
-
-const PAPER_OPTIONS = PAPERS.map((paper) => ({ value: paper, label: paper }));
 
 type Props = { copy: NoteCopy; notice?: ReactNode; children?: ReactNode };
 
@@ -55,14 +51,7 @@ export function NoteView({ copy, notice, children }: Props): ReactNode {
       }
     >
       {notice}
-      <NotePager printout={printout} />
-      <Segmented
-        label="Paper"
-        hint="Kept for this device. To save the note as a file, choose Share PDF."
-        options={PAPER_OPTIONS}
-        value={paper}
-        onChange={choosePaper}
-      />
+      <NotePager printout={printout} paper={paper} onPaper={choosePaper} />
       {children}
     </Screen>
   );

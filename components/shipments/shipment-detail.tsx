@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 
 import { OrderWarning } from '@/components/attention/order-warning';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Columns } from '@/components/columns';
 import { confirm } from '@/components/confirm';
 import { FactRow, Facts } from '@/components/fact-row';
 import { ShortRelease } from '@/components/floor/short-release';
@@ -60,6 +59,7 @@ export function ShipmentDetail({ dispatch }: { dispatch: Dispatch }): ReactNode 
   const [revising, setRevising] = useState<Dispatch | null>(null);
   const order = useRecords((records) => records.get('salesOrders', soId), [soId]);
   const { tone } = DISPATCH_STATUSES[dispatch.status];
+  const revise = (): void => setRevising(dispatch);
   const header = (
     <>
       <OrderWarning orderId={soId} />
@@ -67,21 +67,11 @@ export function ShipmentDetail({ dispatch }: { dispatch: Dispatch }): ReactNode 
         <ShipmentSteps dispatch={dispatch} />
       </Card>
       <Facts>
-        <FactRow label="Carrier" value={dispatch.carrier} />
-        <FactRow label="Tracking" value={dispatch.trackingRef} code />
+        <FactRow label="Carrier" value={dispatch.carrier} onPress={revise} />
+        <FactRow label="Tracking" value={dispatch.trackingRef} code onPress={revise} />
         <FactRow label="Note" value={note.number} code />
-        {note.order.reference && <FactRow label="Their reference" value={note.order.reference} />}
+        {note.order.reference && <FactRow label="Reference" value={note.order.reference} />}
         {note.remark && <FactRow label="Remark" value={note.remark} />}
-      </Facts>
-      <Facts>
-        <Button compact kind="secondary" icon={FileText} label="Open note" onPress={() => router.push(noteHref(id))} />
-        <Button
-          compact
-          kind="secondary"
-          icon={Pencil}
-          label="Edit carrier or tracking"
-          onPress={() => setRevising(dispatch)}
-        />
       </Facts>
       {order?.releasedShortReason && <ShortRelease order={order} />}
       <RevisionList dispatch={dispatch} />
@@ -98,7 +88,15 @@ export function ShipmentDetail({ dispatch }: { dispatch: Dispatch }): ReactNode 
       items={note.lines}
       keyOf={(line) => line.soLineId}
       renderItem={(line) => <SentLine line={line} />}
-      footer={nextStatus(dispatch) && <AdvanceButton dispatch={dispatch} />}
+      footer={
+        <>
+          <AdvanceButton dispatch={dispatch} />
+          <Columns>
+            <Button compact kind="secondary" label="Open note" onPress={() => router.push(noteHref(id))} />
+            <Button compact kind="secondary" label="Edit tracking" onPress={revise} />
+          </Columns>
+        </>
+      }
     />
   );
 }

@@ -24,7 +24,7 @@ export function ShipmentSteps({ dispatch }: { dispatch: Dispatch }): ReactNode {
     [dispatch],
   );
   return (
-    <View role="list">
+    <View role="list" style={styles.steps}>
       {JOURNEY.map((status, index) => {
         const done = index <= reached;
         const last = index === JOURNEY.length - 1;
@@ -50,6 +50,7 @@ export function ShipmentSteps({ dispatch }: { dispatch: Dispatch }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  steps: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
   step: { flexDirection: 'row', gap: space.md },
   rail: { alignItems: 'center' },
   dot: {

@@ -56,10 +56,10 @@ test('the preview turns page by page, prints, and keeps the chosen paper', async
   await expect.poll(() => dialog.jobs).toHaveLength(1);
   for (const barcode of barcodes) expect(dialog.jobs[0]).toContain(barcode);
 
-  await page.getByRole('radio', { name: 'Letter' }).click();
+  await button(page, /^Paper: A4/).click();
   expect((await pageSizes((await savedPdf(page)).bytes))[0]!.width).toBeCloseTo(215.9, 0);
   await page.reload();
-  await expect(page.getByRole('radio', { name: 'Letter' })).toBeChecked();
+  await expect(button(page, /^Paper: Letter/)).toBeVisible();
 });
 
 test('a note made offline is saved at once, and its upload outlives a restart and a failing server', async ({

@@ -83,7 +83,7 @@ test('a new carrier and a scanned tracking reference make a marked revision, and
   await button(page, 'Shipments').click();
   await button(page, /^SO-2041/).click();
 
-  await button(page, 'Edit carrier or tracking').click();
+  await button(page, 'Edit tracking').click();
   await expect(button(page, 'Save')).toBeDisabled();
   await field(page, 'Carrier').fill(' ');
   await button(page, 'Save').click();
