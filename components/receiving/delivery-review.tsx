@@ -1,8 +1,6 @@
-import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { goBack } from '@/components/header';
 import { ListScreen } from '@/components/list-screen';
@@ -22,8 +20,9 @@ import { counted } from '@/lib/warehouse/wording';
 import { DeliveredCard } from './delivered-card';
 import { StoppedOrderNotice } from './order-controls';
 import { PackPreview } from './pack-preview';
+import { ReceiveButton } from './receive-button';
 import { newReceiptId, useDelivery } from './use-delivery';
-import { receiveLabel, useReceive } from './use-receive';
+import { useReceive } from './use-receive';
 
 type Props = {
   order: PurchaseOrder;
@@ -140,9 +139,8 @@ export function DeliveryReview({ order, all }: Props): ReactNode {
         />
       )}
       <Notice tone="danger" title={problem ? 'Not received' : undefined} message={problem} />
-      <Button
-        icon={Printer}
-        label={receiveLabel(packs > 0)}
+      <ReceiveButton
+        makesPacks={packs > 0}
         disabled={faulty > 0 || tooMany !== null || noteError !== undefined || !takesDeliveries(order)}
         onPress={book}
       />

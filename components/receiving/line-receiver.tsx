@@ -1,5 +1,4 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import Printer from 'lucide-react-native/icons/printer';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -25,10 +24,11 @@ import { LineCard } from './line-card';
 import { LineFields } from './line-fields';
 import { LinePreview } from './line-preview';
 import { OverReceiptRemedies, StoppedOrderNotice } from './order-controls';
+import { ReceiveButton } from './receive-button';
 import { refuseScan } from './scans';
 import { newReceiptId, useDelivery } from './use-delivery';
 import { useLineForm } from './use-line-form';
-import { receiveLabel, useReceive } from './use-receive';
+import { useReceive } from './use-receive';
 
 type Props = OrderLine & { order: PurchaseOrder; ticked: boolean };
 
@@ -110,9 +110,8 @@ export function LineReceiver({ order, ticked, ...item }: Props): ReactNode {
           onPress={() => addToDelivery()}
         />
       ) : (
-        <Button
-          icon={Printer}
-          label={receiveLabel(soFar?.length !== 0)}
+        <ReceiveButton
+          makesPacks={soFar?.length !== 0}
           disabled={blocked}
           busy={booking}
           onPress={() => receiveNow()}

@@ -18,10 +18,6 @@ interface Receiver {
   problem: string | null;
 }
 
-export function receiveLabel(makesPacks: boolean): string {
-  return makesPacks ? 'Receive and print' : 'Record damage';
-}
-
 function agreesToMany(packs: number): Promise<boolean> {
   return confirm({
     title: `Make ${counted(packs, 'pack')}?`,
