@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Card } from '@/components/card';
 import { PickerSheet } from '@/components/picker';
@@ -17,6 +18,9 @@ import { LineSheet } from './line-sheet';
 
 /** Past this, the lines get a search. */
 export const FEW_LINES = 5;
+
+/** iOS shows no sheet while another is fading out, and in a browser the closing one takes the focus back. */
+const SHEET_GAP_MS = Platform.OS === 'ios' ? 400 : 0;
 
 function doneOn(records: Holdings, { id = '' }: Partial<LineFields> = {}): { qty: number; words: string } {
   const received = records.get('poLines', id)?.qtyReceived;
@@ -120,7 +124,12 @@ export function useOrderLines(initial: LineFields[], locked: boolean): OrderLine
     overlays: !locked && (
       <>
         <HandheldScans onScan={onScan} />
-        {choosing && <ProductSheet onPick={openProduct} onClose={() => setChoosing(false)} />}
+        {choosing && (
+          <ProductSheet
+            onPick={(id) => setTimeout(() => openProduct(id), SHEET_GAP_MS)}
+            onClose={() => setChoosing(false)}
+          />
+        )}
         {open && (
           <LineSheet
             product={open.product}

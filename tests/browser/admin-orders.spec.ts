@@ -27,6 +27,7 @@ test('a sales order is entered offline, by search and by scan, under the next nu
   await expect(card(page, 'NUT-M8')).toContainText('40');
   await expect(alert(page, 'at least one line')).toBeHidden();
   await scan(page, BOLT_EAN);
+  await expect(field(page, 'Quantity')).toBeFocused();
   await field(page, 'Quantity').fill('4');
   await button(page, 'Add line').click();
   await save(page);

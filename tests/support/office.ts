@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { button, card, field } from './dock';
 
@@ -15,12 +15,14 @@ export async function addLine(page: Page, sku: string, quantity: string) {
   await button(page, 'Add a line').click();
   await page.getByRole('dialog').getByRole('searchbox').fill(sku);
   await page.getByRole('dialog').getByRole('button', { name: sku }).click();
+  await expect(field(page, 'Quantity')).toBeFocused();
   await field(page, 'Quantity').fill(quantity);
   await button(page, 'Add line').click();
 }
 
 export async function changeLine(page: Page, sku: string, quantity: string) {
   await card(page, sku).click();
+  await expect(field(page, 'Quantity')).toBeFocused();
   await field(page, 'Quantity').fill(quantity);
   await button(page, 'Change line').click();
 }
