@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
 import { colors, pressedLook, radii, sizes, space } from '@/lib/theme';
 
@@ -15,6 +15,16 @@ export type ChoiceProps<Value> = FieldProps & {
   hideLabel?: boolean;
 };
 
+/** The browser presses only buttons with the space bar, though people expect it of ticks and switches too. */
+function pressedBy(onPress: () => void): Pick<PressableProps, 'onPress'> {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  }
+  return { onPress, ...(Platform.OS === 'web' && { onKeyDown }) };
+}
+
 function Choices<Value>(props: ChoiceProps<Value> & { wrap: boolean }): ReactNode {
   const { label, options, value, onChange, hideLabel, wrap } = props;
   const group = (
@@ -26,7 +36,7 @@ function Choices<Value>(props: ChoiceProps<Value> & { wrap: boolean }): ReactNod
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
-            onPress={() => onChange(option.value)}
+            {...pressedBy(() => onChange(option.value))}
             style={({ pressed }) => [
               styles.option,
               wrap ? styles.chip : styles.segment,
@@ -71,7 +81,7 @@ function ToggleRow(props: ToggleProps & { role: 'switch' | 'checkbox'; children:
       role={role}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      {...pressedBy(() => onChange(!value))}
       style={({ pressed }) => [styles.row, role === 'switch' && styles.reversed, (pressed || disabled) && pressedLook]}
     >
       {children}

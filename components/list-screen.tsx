@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
 import { Button } from './button';
-import { Frame, type FrameProps, useScrollProps } from './screen';
+import { Frame, type FrameProps, ScrollToTop, useScrollProps } from './screen';
 import { SearchPill, type SearchPillProps } from './search-pill';
 import { EmptyState, type EmptyStateProps, LoadingState } from './states';
 
@@ -28,6 +28,7 @@ type Props<Item> = FrameProps & {
 export function ListScreen<Item>(props: Props<Item>): ReactNode {
   const { items, keyOf, renderItem, search, header, after, empty, loading, more, ...frame } = props;
   const scroll = useScrollProps(Boolean(frame.footer));
+  const list = useRef<FlatList<Item>>(null);
   const query = search?.value.trim();
 
   function whenEmpty(): ReactElement | null {
@@ -41,6 +42,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactNode {
     <Frame {...frame}>
       <FlatList
         {...scroll}
+        ref={list}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
@@ -52,7 +54,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactNode {
           search || header ? (
             <View style={styles.header}>
               {search && <SearchPill {...search} />}
-              {header}
+              <ScrollToTop value={() => list.current?.scrollToOffset({ offset: 0 })}>{header}</ScrollToTop>
             </View>
           ) : null
         }

@@ -1,11 +1,22 @@
-import { createContext, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { type Context, createContext, type ReactNode, useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type ViewStyle,
+  VirtualizedList,
+} from 'react-native';
 
 import { colors } from '@/lib/theme';
 
 import { createUseIsNewest } from './newest';
 
 const useIsOnTop = createUseIsNewest();
+
+/** In the browser, a list in a modal takes itself for part of the list that opened it, and would not scroll. */
+const EnclosingList = VirtualizedList.contextType as Context<null>;
 
 /** How many overlays enclose a part. Scans go to the deepest one. */
 export const OverlayDepth = createContext(0);
@@ -27,7 +38,9 @@ export function Overlay({ label, onClose, style, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
-        <OverlayDepth value={depth + 1}>{children}</OverlayDepth>
+        <OverlayDepth value={depth + 1}>
+          <EnclosingList value={null}>{children}</EnclosingList>
+        </OverlayDepth>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </KeyboardAvoidingView>
     </Modal>

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
-import { createContext, type ReactNode, type Ref, useContext } from 'react';
+import { createContext, type ReactNode, type RefObject, useContext, useRef } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,9 @@ import { Header, type HeaderProps } from './header';
 
 /** True for the screens that the tab bar floats over. */
 export const UnderTabBar = createContext(false);
+
+/** Scrolls the enclosing screen back to its top. */
+export const ScrollToTop = createContext(() => {});
 
 export type FrameProps = HeaderProps & {
   /** Pinned below the scrolling part, and above the keyboard. */
@@ -65,13 +68,16 @@ export function Frame(props: FrameProps & { children: ReactNode }): ReactNode {
   );
 }
 
-export function Screen(props: FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> }): ReactNode {
-  const { children, scrollRef, ...frame } = props;
+export function Screen(
+  props: FrameProps & { children?: ReactNode; scrollRef?: RefObject<ScrollView | null> },
+): ReactNode {
+  const ownRef = useRef<ScrollView>(null);
+  const { children, scrollRef = ownRef, ...frame } = props;
   const scroll = useScrollProps(Boolean(frame.footer));
   return (
     <Frame {...frame}>
       <ScrollView ref={scrollRef} {...scroll} contentContainerStyle={[scroll.contentContainerStyle, styles.spaced]}>
-        {children}
+        <ScrollToTop value={() => scrollRef.current?.scrollTo({ y: 0 })}>{children}</ScrollToTop>
       </ScrollView>
     </Frame>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { useCloseWarning } from '@/lib/device/page';
+import { undoBrowserBack, useCloseWarning } from '@/lib/device/page';
 
 import { confirm } from './confirm';
 
@@ -23,6 +23,7 @@ export function useLeaveGuard(unsaved: boolean): (navigate: () => void) => void 
         danger: true,
       }));
     if (mayLeave) navigation.dispatch(data.action);
+    else if (data.action.type === 'RESET') undoBrowserBack();
   });
 
   return (navigate) => {

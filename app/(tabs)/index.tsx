@@ -10,6 +10,7 @@ import { Tiles } from '@/components/home/tiles';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SearchPill } from '@/components/search-pill';
+import { openScanned } from '@/components/stock/links';
 import { Text } from '@/components/text';
 import { useAppUpdate } from '@/lib/device/app-update';
 import { useRecords } from '@/lib/live/records';
@@ -25,9 +26,9 @@ export default function HomeScreen(): ReactNode {
   const unstocked = useRecords((records) => admin && records.all('products').length === 0, [admin]);
   const update = useAppUpdate();
 
-  function findStock(q: string): void {
+  function findStock(): void {
     setQuery('');
-    router.navigate({ pathname: '/stock', params: { q } });
+    router.navigate({ pathname: '/stock', params: { q: query } });
   }
 
   return (
@@ -46,8 +47,8 @@ export default function HomeScreen(): ReactNode {
         label="Find or scan stock"
         value={query}
         onChange={setQuery}
-        onSubmit={() => findStock(query)}
-        onScan={findStock}
+        onSubmit={findStock}
+        onScan={openScanned}
       />
       {unstocked ? (
         <Notice title="Your warehouse is empty" message="Add or import your products, bins and orders to begin.">

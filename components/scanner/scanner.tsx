@@ -1,12 +1,13 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/button';
 import { FieldBox } from '@/components/field-frame';
 import { Input } from '@/components/input';
 import { Notice } from '@/components/notice';
+import { ScrollToTop } from '@/components/screen';
 import { Text } from '@/components/text';
 import { colors, radii, space } from '@/lib/theme';
 
@@ -14,6 +15,9 @@ import { KeyCatcher } from './key-catcher';
 import { useScanListener } from './scan-listener';
 import { type ScanHandler, type ScanResult, useScanQueue } from './use-scan-queue';
 import { Viewfinder } from './viewfinder';
+
+/** The header pill and a verdict's own height. */
+const OUT_OF_SIGHT_ABOVE = 220;
 
 type Props = {
   /** What to scan next: "Scan a pack". */
@@ -26,8 +30,16 @@ export function Scanner({ prompt, onScan }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [focused, setFocused] = useState(false);
   const [result, setResult] = useState<ScanResult | null>(null);
-  const enqueue = useScanQueue(onScan, setResult);
+  const box = useRef<View>(null);
+  const scrollToTop = useContext(ScrollToTop);
+  const enqueue = useScanQueue(onScan, show);
   const active = useScanListener(enqueue);
+
+  function show(next: ScanResult): void {
+    setResult(next);
+    // A handheld scan also works with the scanner scrolled away, and its verdict has to be seen.
+    box.current?.measureInWindow((_x, y, _width, height) => y + height < OUT_OF_SIGHT_ABOVE && scrollToTop());
+  }
 
   function submit(): void {
     enqueue(typed);
@@ -35,7 +47,7 @@ export function Scanner({ prompt, onScan }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.box, result?.ok === false && styles.refused]}>
+    <View ref={box} style={[styles.box, result?.ok === false && styles.refused]}>
       <View style={styles.prompt}>
         <ScanBarcode size={24} color={colors.navy} />
         <Text variant="title" aria-live="polite" style={styles.words}>

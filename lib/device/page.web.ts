@@ -17,3 +17,7 @@ export function useCloseWarning(enabled: boolean): void {
     return () => window.removeEventListener('beforeunload', warn);
   }, [enabled]);
 }
+
+export function undoBrowserBack(): void {
+  history.forward();
+}

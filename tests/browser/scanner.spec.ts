@@ -70,6 +70,18 @@ test('a barcode of digits scanned into the focused quantity never becomes the qu
   expect((await warehouse.pull()).get('packs', pack.id).qty).toBe(5000);
 });
 
+test('a refusal is brought into view when the list is scrolled far down', async ({ device, warehouse }) => {
+  receivePacks(warehouse, 40);
+  const page = await device({ path: '/put-away' });
+  await page.mouse.move(180, 600);
+  await page.mouse.wheel(0, 1000);
+  await expect(page.getByText('Scan a pack', { exact: true })).not.toBeInViewport();
+
+  await scan(page, 'NO-SUCH-CODE');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('only the screen in front hears a scan', async ({ device, warehouse }) => {
   const [pack] = receivePacks(warehouse, 1);
   const page = await device();

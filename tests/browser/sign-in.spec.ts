@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import { SMTPServer } from 'smtp-server';
 
-import { expect, expectAccessible, expectSync, shot, test } from '../support/browser';
+import { expect, expectAccessible, expectSync, test } from '../support/browser';
 
 async function askForCode(page, email) {
   await page.getByRole('textbox', { name: 'Work e-mail' }).fill(email);
@@ -45,7 +45,6 @@ test('a wrong code is refused, and the right one leads to Home and lasts through
   await enterCode(page, '0');
   await expect(page.getByRole('alert')).toContainText(/code/i);
   await expectAccessible(page);
-  await shot(page, 'sign-in');
 
   await enterCode(page, server.codeFor(server.adminEmail));
   await expectSync(page, 'Synced');

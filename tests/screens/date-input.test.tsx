@@ -6,15 +6,6 @@ import { DateInput } from '@/components/date-input';
 
 import { press, screen } from '../support/screens';
 
-jest.mock('@react-native-community/datetimepicker', () => {
-  const { View } = require('react-native');
-  return {
-    __esModule: true,
-    default: (props) => <View testID="calendar" {...props} />,
-    DateTimePickerAndroid: { open: jest.fn() },
-  };
-});
-
 test('a day chosen late in the evening stays that calendar day, and can be cleared', async () => {
   const onChange = jest.fn();
   const evening = new Date(2027, 2, 31, 23, 50);

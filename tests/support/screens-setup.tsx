@@ -12,6 +12,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@expo/vector-icons/Feather', () => () => null);
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = require('react-native');
+  return {
+    __esModule: true,
+    default: (props) => <View testID="calendar" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn() },
+  };
+});
+
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Error: 'error' },
   notificationAsync: async () => void require('./screens-parts').phoneParts.vibrations++,
