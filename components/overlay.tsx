@@ -33,7 +33,7 @@ export function Overlay({ label, onClose, style, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      aria-hidden={Platform.OS === 'web' && covered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

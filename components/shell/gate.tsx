@@ -42,17 +42,14 @@ export function Gate({ route, children }: { route: string; children: ReactNode }
 }
 
 function FirstSync(): ReactNode {
-  const { progress } = useSession();
-  const { online, pending, problem } = useSyncStatus();
-  const trouble = online
-    ? problem
-    : 'The server cannot be reached. This device needs it once, before it works offline.';
+  const { progress, problem } = useSession();
+  const { pending } = useSyncStatus();
   return (
     <Cover>
       <LoadingState message={`Fetching the warehouse…${progress ? ` ${progress.toLocaleString()} records` : ''}`} />
-      {trouble ? (
+      {problem ? (
         <>
-          <Notice tone="warning" message={trouble} />
+          <Notice tone="warning" message={problem} />
           <Button label="Try again" onPress={() => syncNow()} />
           <Button kind="secondary" label="Sign out" onPress={() => confirmSignOut(pending)} />
         </>

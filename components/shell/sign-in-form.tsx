@@ -20,6 +20,7 @@ export function SignInForm(): ReactNode {
   const [code, setCode] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
+  const [printed, setPrinted] = useState(false);
   const address = email.trim();
 
   useEffect(
@@ -47,23 +48,25 @@ export function SignInForm(): ReactNode {
     return valid;
   }
 
-  async function succeeds(call: Promise<Outcome<unknown>>): Promise<boolean> {
+  async function reported<T>(call: Promise<Outcome<T>>): Promise<Outcome<T>> {
     setError(null);
     setProblem(null);
     const outcome = await call;
     if (!outcome.ok) setProblem(outcome.refusal.message);
-    return outcome.ok;
+    return outcome;
   }
 
   async function sendCode(): Promise<void> {
-    if (!(await succeeds(requestCode(address)))) return;
+    const outcome = await reported(requestCode(address));
+    if (!outcome.ok) return;
+    setPrinted(outcome.value.sentTo === 'console');
     if (step === 'code') toast('A new code is on its way.');
     goTo('code');
   }
 
   const send = useSinglePress(() => hasAddress() && sendCode());
   const verify = useSinglePress(() =>
-    code.trim() ? succeeds(signIn(address, code.trim())) : setError('Enter the code.'),
+    code.trim() ? reported(signIn(address, code.trim())) : setError('Enter the code.'),
   );
 
   if (step === 'email') {
@@ -93,6 +96,7 @@ export function SignInForm(): ReactNode {
       <Text center>
         Enter the code for <Text variant="strong">{address}</Text>. It works once, for 10 minutes.
       </Text>
+      {printed && <Notice message="This server sends no mail. The code is printed on its console." />}
       <TextField
         key="code"
         label="Code"
