@@ -75,7 +75,7 @@ function Verify({ order }: { order: SalesOrder }): ReactNode {
     const { mismatches, matches } = verify(records, id, next);
     const wrong = mismatches.find((mismatch) => mismatch.code === scan.code);
     if (wrong) return { ok: false, message: `${MISMATCH_LABELS[wrong.kind]}: ${wrong.code}.` };
-    return { ok: true, message: matches ? 'Every pack is here.' : `${scan.code} is on this order.` };
+    return { ok: true, message: matches ? 'Every pack is here.' : `Scanned ${scan.code}.` };
   }
 
   async function startOver(): Promise<void> {
@@ -90,7 +90,8 @@ function Verify({ order }: { order: SalesOrder }): ReactNode {
       sync
       keepAwake
       items={rowsOf(state)}
-      keyOf={(row) => ('pack' in row ? row.pack.id : `wrong/${row.mismatch.code}`)}
+      // Every scan reorders the rows. Keyed by pack, the list's measurements go stale and it ends up drawing them all.
+      keyOf={(_, index) => String(index)}
       renderItem={(row) =>
         'pack' in row ? (
           <ExpectedPack {...row} />
@@ -136,7 +137,12 @@ function Verify({ order }: { order: SalesOrder }): ReactNode {
           <Text variant="strong" center tone={state.mismatches.length > 0 ? 'danger' : undefined}>
             {tallyOf(state)}
           </Text>
-          <ProgressBar label="Packs scanned" value={state.scanned.length} max={order.packCount} />
+          <ProgressBar
+            label="Packs scanned"
+            value={state.scanned.length}
+            max={order.packCount}
+            tone={state.mismatches.length > 0 ? 'danger' : undefined}
+          />
           <Button icon={Check} label="Confirm" disabled={!ready} onPress={() => setConfirmed(true)} />
         </>
       }

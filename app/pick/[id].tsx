@@ -54,7 +54,7 @@ function PickTask({ order }: { order: SalesOrder }): ReactNode {
           <OrderWarning orderId={order.id} />
           {picking && <Scanner prompt={bin ? `Scan a pack in ${bin.code}` : 'Scan a bin'} onScan={steps.onScan} />}
           {taking && focused && <QuantityStep taking={taking} steps={steps} />}
-          {result && <PickResultNotice result={result} />}
+          {result && <PickResultNotice soId={order.id} result={result} />}
           {released && <ShortRelease order={order} />}
           {!picking && !released && (
             <Notice title="Order picked" message={`Take ${counted(order.packCount, 'pack')} to dispatch.`} />

@@ -4,12 +4,15 @@ import type { BadgeProps } from '@/components/badge';
 import { Card } from '@/components/card';
 import { ListScreen } from '@/components/list-screen';
 import { ProgressBar } from '@/components/progress-bar';
+import type { Verdict } from '@/components/scanner/use-scan-queue';
 import type { EmptyStateProps } from '@/components/states';
 import { useSinglePress } from '@/components/use-single-press';
-import { useRecords } from '@/lib/live/records';
+import { currentRecords, useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
+import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
 import { salesOrdersWith } from '@/lib/warehouse/queries/pick-task';
 import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
+import { describeScanned, resolveBarcode } from '@/lib/warehouse/resolve-barcode';
 import { remaining } from '@/lib/warehouse/rules/picking';
 import { matching } from '@/lib/warehouse/search';
 import { SALES_ORDER_STATUSES } from '@/lib/warehouse/statuses';
@@ -22,13 +25,33 @@ type Props = { title: string; statuses: SalesOrderStatus[]; empty: EmptyStatePro
 export function OrderList({ title, statuses, empty, onOpen }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const orders = useRecords((records) => salesOrdersWith(records, statuses), [statuses]);
+
+  /** An order is found by its number, or by any pack that is picked for it. */
+  async function onScan(code: string): Promise<Verdict> {
+    const records = currentRecords();
+    const scanned = resolveBarcode(records, code);
+    const picked = scanned.kind === 'pack' ? orderPickedFor(records, scanned.pack) : undefined;
+    const order = scanned.kind === 'salesOrder' ? scanned.order : picked;
+    if (!order)
+      return { ok: false, message: `That is ${describeScanned(scanned)}. Scan an order number or a picked pack.` };
+    if (!statuses.includes(order.status))
+      return {
+        ok: false,
+        message: `${order.number} is not on this list. Its status is ${SALES_ORDER_STATUSES[order.status].label}.`,
+      };
+    await onOpen(order);
+    return { ok: true };
+  }
+
   return (
     <ListScreen
       title={title}
       sync
       keepAwake
       search={
-        orders.length > 0 || search ? { label: 'Order or customer', value: search, onChange: setSearch } : undefined
+        orders.length > 0 || search
+          ? { label: 'Order or customer', value: search, onChange: setSearch, onScan }
+          : undefined
       }
       items={matching('salesOrders', orders, search)}
       keyOf={(order) => order.id}

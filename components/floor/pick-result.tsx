@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { openLabels } from '@/components/printing/open-labels';
 import { useRecords } from '@/lib/live/records';
+import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
 import { labelsOwedBy, splitLabelsToPrint } from '@/lib/warehouse/queries/pick-task';
 import { counted, figure } from '@/lib/warehouse/wording';
 
@@ -17,20 +18,21 @@ function PrintButton({ packIds, label }: { packIds: string[]; label: string }): 
 }
 
 /** What a pick came to. After a split it offers both labels, and the next scan carries on without them. */
-export function PickResultNotice({ result }: { result: PickResult }): ReactNode {
-  const splitId = result.ok ? result.splitId : null;
-  const split = useRecords(
+export function PickResultNotice({ soId, result }: { soId: string; result: PickResult }): ReactNode {
+  const picked = useRecords(
     (records) => {
-      const child = splitId ? records.get('packs', splitId) : undefined;
-      const parent = child?.parentPackId ? records.get('packs', child.parentPackId) : undefined;
-      return child && parent && { child, parent, owed: labelsOwedBy(records, child).map(({ id }) => id) };
+      const child = result.ok ? records.get('packs', result.packId) : undefined;
+      if (!result.ok || !child || orderPickedFor(records, child)?.id !== soId) return undefined;
+      const parent = result.parentId ? records.get('packs', result.parentId) : undefined;
+      return { child, parent, owed: labelsOwedBy(records, child).map(({ id }) => id) };
     },
-    [splitId],
+    [result, soId],
   );
-  // The server rejected the split, and the order's warning says so.
-  if (splitId && !split) return null;
-  if (!split) return <Notice tone={result.ok ? 'success' : 'danger'} message={result.message} />;
-  const { child, parent, owed } = split;
+  if (!result.ok) return <Notice tone="danger" message={result.message} />;
+  // The pick was rejected or put back since.
+  if (!picked) return null;
+  const { child, parent, owed } = picked;
+  if (!parent) return <Notice tone="success" message={result.message} />;
   return (
     <Notice
       tone="success"

@@ -46,7 +46,8 @@ export function PackInHand({ pack, onCancel }: { pack: Pack; onCancel: () => voi
 
 export const WaitingPack = memo(function WaitingPack({ pack }: { pack: Pack }): ReactNode {
   const order = useRecords((records) => orderPickedFor(records, pack), [pack]);
-  return <PackCard pack={pack} badge={order && { label: `${order.number} cancelled: put back`, tone: 'warning' }} />;
+  if (!order) return <PackCard pack={pack} location={undefined} />;
+  return <PackCard pack={pack} badge={{ label: `${order.number} cancelled: put back`, tone: 'warning' }} />;
 });
 
 const styles = StyleSheet.create({

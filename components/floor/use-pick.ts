@@ -5,7 +5,7 @@ import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { signalAccepted, signalRefusal } from '@/lib/device/haptics';
 import { useRemembered } from '@/lib/live/device-memory';
 import { currentRecords, perform, useRecords } from '@/lib/live/records';
-import { countScanError, pickPack, suggestedQuantity } from '@/lib/warehouse/actions/picking';
+import { countScanError, type Picked, pickPack, suggestedQuantity } from '@/lib/warehouse/actions/picking';
 import { typedNumber } from '@/lib/warehouse/fields';
 import { goodsOf } from '@/lib/warehouse/queries/floor-words';
 import { linesServedBy, readPickScan } from '@/lib/warehouse/queries/pick-task';
@@ -28,7 +28,7 @@ const MOST_SCANS_CARRIED = 1000;
 export type Taking = { pack: Pack; lineId: string; typed: string; error?: string };
 
 /** What the last press of Pick came to. */
-export type PickResult = { ok: true; message: string; splitId: string | null } | { ok: false; message: string };
+export type PickResult = ({ ok: true; message: string } & Picked) | { ok: false; message: string };
 
 function takingOf(pack: Pack, lineId: string): Taking | null {
   const line = currentRecords().get('soLines', lineId);
@@ -125,8 +125,7 @@ export function usePick(soId: string): PickSteps {
     const moreHere = bin && linesServedBy(records, soId, bin.id).length > 0;
     remember(moreHere ? { ...NOWHERE, soId, binId: bin.id } : NOWHERE);
     setTaking(null);
-    const { packId, parentId } = outcome.value;
-    setResult({ ok: true, message: `Picked ${goodsOf(records, { ...pack, qty })}.`, splitId: parentId && packId });
+    setResult({ ok: true, message: `Picked ${goodsOf(records, { ...pack, qty })}.`, ...outcome.value });
   }
 
   return {
