@@ -18,32 +18,50 @@ interface Condition {
   test(column: RawBuilder<unknown>): RawBuilder<boolean>;
 }
 
-/** The likely narrowest comes first. */
-function conditionsOf({ packId, productId, binId, type, from, to }: MovementFilter): Condition[] {
-  const is = (columns: string[], text?: string): Condition[] =>
-    text ? [{ columns, test: (column) => sql`${column} = ${keyOf(text)}` }] : [];
+function period({ from, to }: MovementFilter): Condition | undefined {
+  if (!from && !to) return undefined;
   const start = from ? Date.parse(from) : Number.MIN_SAFE_INTEGER;
   const end = to ? Date.parse(to) : Number.MAX_SAFE_INTEGER;
-  const during: Condition = { columns: ['at'], test: (at) => sql`${at} >= ${start} and ${at} < ${end}` };
+  return { columns: ['at'], test: (at) => sql`${at} >= ${start} and ${at} < ${end}` };
+}
+
+/** The likely narrowest comes first. The period is last, because it has already narrowed the buckets. */
+function conditionsOf(filter: MovementFilter): Condition[] {
+  const is = (columns: string[], text?: string): Condition | undefined =>
+    text ? { columns, test: (column) => sql`${column} = ${keyOf(text)}` } : undefined;
   return [
-    ...is(['pack', 'child'], packId),
-    ...is(['product'], productId),
-    ...is(['fromBin', 'toBin'], binId),
-    ...(from || to ? [during] : []),
-    ...is(['type'], type),
-  ];
+    is(['pack', 'child'], filter.packId),
+    is(['product'], filter.productId),
+    is(['fromBin', 'toBin'], filter.binId),
+    is(['type'], filter.type),
+    period(filter),
+  ].filter((condition) => condition !== undefined);
+}
+
+/** Those with a Movement in the period. Times come from devices' clocks, so they need not be neighbours. */
+async function bucketsToSearch(queries: Queries, before: number, during?: Condition): Promise<number[]> {
+  const all = Array.from({ length: bucketOf(before) + 1 }, (_, bucket) => bucket);
+  if (!during) return all;
+  const { rows } = await sql<{ number: number }>`
+    with buckets (number) as (values ${sql.raw(all.map((bucket) => `(${bucket})`).join())})
+    select number from buckets
+    where (select at from movements where bucket = number and ${during.test(sql`at`)} order by at limit 1) is not null`.execute(
+    queries,
+  );
+  return rows.map(({ number }) => number);
 }
 
 type Found = { seq: number; json: string };
 
 async function newest(queries: Queries, filter: MovementFilter, before: number, count: number): Promise<Found[]> {
-  const movements = queries.selectFrom('movements').select(['seq', 'json']).limit(count);
+  const movements = queries.selectFrom('movements').select(['seq', 'json']).limit(sql.lit(count));
   const [leading, ...others] = conditionsOf(filter);
   if (!leading) return movements.where('seq', '<', before).orderBy('seq', 'desc').execute();
 
   // A "+" keeps the planner from choosing that column's index over the leading one.
   const rest = others.map(({ columns, test }) => columns.map((column) => test(sql`+${sql.ref(column)}`)));
-  const buckets = Array.from({ length: bucketOf(before) + 1 }, (_, bucket) => bucket);
+  const buckets = await bucketsToSearch(queries, before, period(filter));
+  if (buckets.length === 0) return [];
   const narrowed = rest
     .reduce((query, any) => query.where(({ or }) => or(any)), movements)
     .where(sql<boolean>`bucket in (${sql.raw(buckets.join())}) and +seq < ${before}`)

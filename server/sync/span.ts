@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { TABLES, type Table } from '@/lib/warehouse/records';
 import type { Queries } from '@/server/database/schema';
 import type { Warehouse } from '@/server/warehouse';
@@ -27,8 +27,9 @@ function stretches(liveOnly: boolean): { table: Table; rows: string }[] {
 
 function sizeSql(liveOnly: boolean): string {
   const sizes = stretches(liveOnly).map(({ rows }) => `select seq, octet_length(json) as size from ${rows}`);
+  // With a bare parameter as its limit, SQLite would prepare the statement again at every run.
   return `select count(*) as count, max(seq) as last, sum(size) as bytes
-          from (${sizes.join(' union all ')} order by seq limit $3) as page`;
+          from (${sizes.join(' union all ')} order by seq limit $3 + 0) as page`;
 }
 
 function recordsSql(liveOnly: boolean): string {
@@ -46,11 +47,11 @@ const LIVE_ONLY = { size: sizeSql(true), records: recordsSql(true) };
 
 const PARAMETER = /\$(\d)/g;
 
-async function run<T>({ dialect }: Warehouse, snapshot: Queries, sql: string, values: number[]): Promise<T[]> {
-  if (dialect === 'postgres') return (await snapshot.executeQuery<T>(CompiledQuery.raw(sql, values))).rows;
+async function run<T>({ dialect }: Warehouse, snapshot: Queries, text: string, values: number[]): Promise<T[]> {
+  if (dialect === 'postgres') return (await snapshot.executeQuery<T>(CompiledQuery.raw(text, values))).rows;
   // SQLite's driver takes a value for each place where one is used.
-  const each = Array.from(sql.matchAll(PARAMETER), ([, position]) => values[Number(position) - 1]);
-  return (await snapshot.executeQuery<T>(CompiledQuery.raw(sql.replace(PARAMETER, '?'), each))).rows;
+  const each = Array.from(text.matchAll(PARAMETER), ([, position]) => values[Number(position) - 1]);
+  return (await snapshot.executeQuery<T>(CompiledQuery.raw(text.replace(PARAMETER, '?'), each))).rows;
 }
 
 /** The last sequence before the next action begins, if one does. */
@@ -61,7 +62,7 @@ export async function endOfAction(snapshot: Queries, seq: number): Promise<numbe
     .where('seq', '>', seq)
     .where('deviceId', 'is not', null)
     .orderBy('seq')
-    .limit(1)
+    .limit(sql.lit(1))
     .executeTakeFirst();
   return next && next.seq - 1;
 }
@@ -69,9 +70,9 @@ export async function endOfAction(snapshot: Queries, seq: number): Promise<numbe
 /** As much of the span as makes one page. */
 export async function firstPageOf(warehouse: Warehouse, snapshot: Queries, span: Span, rows: number): Promise<Span> {
   type Size = { count: number; last: number; bytes: number };
-  const sql = (span.liveOnly ? LIVE_ONLY : WHOLE).size;
+  const text = (span.liveOnly ? LIVE_ONLY : WHOLE).size;
   for (let most = rows; ;) {
-    const [size] = await run<Size>(warehouse, snapshot, sql, [span.after, span.upTo, most]);
+    const [size] = await run<Size>(warehouse, snapshot, text, [span.after, span.upTo, most]);
     const { count, last, bytes } = size as Size;
     if (bytes > warehouse.pageBytes && count > 1) most = Math.ceil((count * 0.5 * warehouse.pageBytes) / bytes);
     else if (count < most) return span;
@@ -81,9 +82,9 @@ export async function firstPageOf(warehouse: Warehouse, snapshot: Queries, span:
 
 export async function readSpan(warehouse: Warehouse, snapshot: Queries, span: Span): Promise<SpanRecords> {
   type Stretch = { table: Table; list: string | null; deleted: string | null };
-  const sql = (span.liveOnly ? LIVE_ONLY : WHOLE).records;
+  const text = (span.liveOnly ? LIVE_ONLY : WHOLE).records;
   const records: SpanRecords = { lists: {}, deleted: [] };
-  for (const { table, list, deleted } of await run<Stretch>(warehouse, snapshot, sql, [span.after, span.upTo])) {
+  for (const { table, list, deleted } of await run<Stretch>(warehouse, snapshot, text, [span.after, span.upTo])) {
     if (list) records.lists[table] = records.lists[table] ? `${records.lists[table]},${list}` : list;
     for (const id of deleted?.split(',') ?? []) records.deleted.push({ table, id });
   }
