@@ -84,6 +84,11 @@ export class Store {
     return this.replica.records.shown;
   }
 
+  /** None of the user's own actions up to this number is unsent, whether or not the journal still holds it. */
+  get acknowledgedThrough(): number {
+    return (this.outbox.find(({ userId }) => userId === this.profile.user?.id)?.number ?? this.nextNumber) - 1;
+  }
+
   /** Resolves once the action is in the journal. Until then it is neither shown nor sent. */
   perform<T>(action: Action<T>): Promise<Outcome<T>> {
     return this.turns.take(async () => {
@@ -132,7 +137,8 @@ export class Store {
         this.replica = new Replica(this.platform, this.snapshot, viewerOf(this.profile));
         this.replayJournal();
       }
-      this.announce(isNewViewer);
+      if (isNewViewer) this.version += 1;
+      this.sortUnsent();
       try {
         await this.housekeeper.write([profileEntry(this.profile)]);
       } finally {

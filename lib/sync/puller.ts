@@ -1,4 +1,3 @@
-import { isAcknowledged } from '@/lib/store/queued-action';
 import type { Store } from '@/lib/store/store';
 import type { PullPage } from '@/lib/warehouse/protocol';
 import { TABLES, type Change, type Role, type RowsByTable } from '@/lib/warehouse/records';
@@ -63,7 +62,7 @@ export class Puller {
     const { replica } = store;
     const covered = replica.position?.coveredThrough ?? 0;
     // Whatever was acknowledged before this request is in the answer's state.
-    const acknowledged = store.ownActions().findLast((action) => isAcknowledged(action, this.warehouse))?.number ?? 0;
+    const acknowledged = store.acknowledgedThrough;
     const staged = (this.staged ??= begin(this.cursor));
     const isCaughtUp = staged.since === this.cursor && !staged.afresh && acknowledged <= covered;
     const page = await this.fetchPage(staged.since, mayWait && isCaughtUp ? WAIT_SECONDS : 0);

@@ -18,9 +18,15 @@ export class Pusher {
     private readonly warehouse: string,
   ) {}
 
-  /** False if there was nothing to send. */
-  async push(): Promise<boolean> {
-    const { actions, body } = this.nextBatch();
+  /**
+   * False if there was nothing to send. Other people's work waits until a pull has confirmed the user's role:
+   * sent by one who is no longer an admin, it would be refused for good.
+   */
+  async push(isRoleConfirmed: boolean): Promise<boolean> {
+    const { outbox, profile } = this.store;
+    const { actions, body } = this.nextBatch(
+      outbox.filter(({ userId }) => isRoleConfirmed || userId === profile.user?.id),
+    );
     if (actions.length === 0) return false;
     let answers: Answer[];
     try {
@@ -44,16 +50,16 @@ export class Pusher {
     return true;
   }
 
-  private nextBatch(): { actions: QueuedAction[]; body: string } {
+  private nextBatch(waiting: QueuedAction[]): { actions: QueuedAction[]; body: string } {
     const texts: string[] = [];
     let length = 0;
-    for (const action of this.store.outbox) {
+    for (const action of waiting) {
       const text = JSON.stringify(this.asSent(action)).slice(1, -1);
       length += text.length;
       if (texts.length > 0 && length > this.batchLength) break;
       texts.push(text);
     }
-    return { actions: this.store.outbox.slice(0, texts.length), body: `[${texts.join()}]` };
+    return { actions: waiting.slice(0, texts.length), body: `[${texts.join()}]` };
   }
 
   private asSent({ entries, userId, answer }: QueuedAction): Entry[] {

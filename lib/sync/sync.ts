@@ -25,7 +25,7 @@ export class Sync {
   private readonly pulls: Lane;
   private readonly uploads: Lane;
   private readonly stopListening: () => void;
-  /** The last action that was waiting when this began. */
+  /** The number of the last action before this began. */
   private readonly backlog: number;
 
   constructor(
@@ -38,10 +38,10 @@ export class Sync {
     const pusher = new Pusher(store, link, warehouse);
     const uploader = new NoteUploader(store, link, platform.drawNote);
     this.puller = new Puller(store, link, warehouse, sizesOf(platform).movements, events.onNewRole);
-    this.backlog = store.outbox.at(-1)?.number ?? 0;
+    this.backlog = store.journal.lastNumber;
 
     const push = async (): Promise<number | null> => {
-      if (!(await pusher.push())) return null;
+      if (!(await pusher.push(this.online))) return null;
       this.pulls.hurry();
       return 0;
     };
@@ -81,12 +81,13 @@ export class Sync {
 
   private async pull(): Promise<number | null> {
     // A pull from the start does not list old answers, so the backlog goes first, or it could be shown twice.
-    if (!this.puller.cursor && (this.store.outbox[0]?.number ?? Infinity) <= this.backlog) return null;
+    if (!this.puller.cursor && this.store.acknowledgedThrough < this.backlog) return null;
     await this.store.historyLoad;
     const more = await this.puller.pull(this.online);
     if (more !== false) return 0;
     this.online = true;
     this.uploads.nudge();
+    if (this.store.outbox.length > 0) this.pushes.nudge();
     return PULL_GAP;
   }
 

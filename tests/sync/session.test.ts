@@ -77,6 +77,22 @@ test('an admin can send it on its author’s behalf, and both names are recorded
   expect(shared.device.store.stranded).toEqual([]);
 });
 
+test('a hand-over by an admin who has since been made staff is not sent, and waits again', async () => {
+  const { shared, office, time, picker, pushes } = await signedOutBy(401);
+  const deputy = office.user('deputy@example.com', { role: 'admin' });
+  await office.push();
+  await shared.signIn(deputy.email);
+  shared.setReachable(false);
+  await shared.device.sendOnBehalf(picker.id);
+  office.act(updateRecord('users', deputy, { role: 'staff' }));
+  await office.push();
+
+  const before = pushes().length;
+  shared.setReachable(true);
+  await time.advance(3000);
+  expect([pushes().length, shared.badge, shared.device.store.stranded.length]).toEqual([before, 'Synced', 1]);
+});
+
 test('an admin can discard it for good', async () => {
   const { shared, server, picker, received } = await signedOutBy(403);
   await shared.signIn(server.admin.email);
