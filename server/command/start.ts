@@ -17,15 +17,27 @@ async function welcome({ url, networkUrl, warehouse }: RunningServer, settings: 
   ].join('\n');
 }
 
+/** npm passes SIGTERM only to the shell that it started us with, which ends and would leave the server running. */
+function whenNpmEnds(stop: () => void): void {
+  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watch);
+    stop();
+  }, 200).unref();
+}
+
 export async function start(settings: Settings): Promise<void> {
   const server = await serve(settings, console.log).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new SetUpError(`Port ${settings.port} is in use. Stop the program that has it, or set PORT to another.`);
   });
-  closeWithGrace({ delay: 20_000 }, async ({ err }) => {
+  const { close } = closeWithGrace({ delay: 20_000 }, async ({ err }) => {
     if (err) console.error(err);
     await server.stop();
     console.log('Stopped.');
   });
+  whenNpmEnds(close);
   console.log(await welcome(server, settings));
 }

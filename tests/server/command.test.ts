@@ -1,9 +1,10 @@
+import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { useCommand } from '@/tests/support/server-process';
 import { callsOf, DATABASES, moveIn, scratchDatabase } from '@/tests/support/server-site';
 
-const { run, start } = useCommand();
+const { program, run, start } = useCommand();
 
 it('explains itself, and what it does not understand', async () => {
   expect(await run(['--help'])).toEqual({ status: 0, output: expect.stringContaining('restore FILE') });
@@ -25,6 +26,17 @@ it('says how to sign in, and that a port is taken', async () => {
   expect(server.printed.join()).toContain('Sign in as owner@example.com');
   const second = await run([], { ...(await scratchDatabase('SQLite')), PORT: new URL(server.url).port });
   expect(second).toEqual({ status: 1, output: expect.stringContaining('is in use') });
+});
+
+it('stops when the npm that started it is told to', async () => {
+  const env = { ...process.env, ...(await scratchDatabase('SQLite')), PORT: '0', npm_lifecycle_event: 'start' };
+  const shell = spawn('sh', ['-c', '"$0" start; exit', program], { env, detached: true });
+  let output = '';
+  shell.stdout.on('data', (text) => (output += text));
+  onTestFinished(() => void (output.includes('Stopped.') || process.kill(-shell.pid!, 'SIGKILL')));
+  await expect.poll(() => output, { timeout: 60_000 }).toContain('Sign in as');
+  shell.kill('SIGTERM');
+  await expect.poll(() => output, { timeout: 30_000 }).toContain('Stopped.');
 });
 
 describe.each(DATABASES)('on %s', (kind) => {

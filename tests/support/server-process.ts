@@ -53,5 +53,5 @@ export function commandAt(program: string) {
     return { ...clientOf(/running at (\S+)/.exec(printed.join('\n'))![1]!, () => printed), printed, end };
   }
 
-  return { run, start };
+  return { program, run, start };
 }
