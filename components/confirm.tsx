@@ -35,6 +35,11 @@ export async function confirm(question: Question): Promise<boolean> {
   return (await ask(question, false)) !== null;
 }
 
+/** Asks before typing is thrown away. */
+export function confirmDiscard(title: string, message?: string): Promise<boolean> {
+  return confirm({ title, message, confirmLabel: 'Discard', cancelLabel: 'Keep editing', danger: true });
+}
+
 /** Resolves with the reason, which is never blank, or with null if the person backs out. */
 export function askReason(question: Question): Promise<string | null> {
   return ask(question, true);

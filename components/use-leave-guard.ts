@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import { undoBrowserBack, useCloseWarning } from '@/lib/device/page';
 
-import { confirm } from './confirm';
+import { confirmDiscard } from './confirm';
 
 /** Asks before a screen with unsaved typing is left. After a save, navigate inside the returned `leave`. */
 export function useLeaveGuard(unsaved: boolean): (navigate: () => void) => void {
@@ -14,14 +14,7 @@ export function useLeaveGuard(unsaved: boolean): (navigate: () => void) => void 
 
   usePreventRemove(unsaved, async ({ data }) => {
     const mayLeave =
-      saved.current ||
-      (await confirm({
-        title: 'Leave without saving?',
-        message: 'What you typed here will be lost.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }));
+      saved.current || (await confirmDiscard('Leave without saving?', 'What you typed here will be lost.'));
     if (mayLeave) navigation.dispatch(data.action);
     else if (data.action.type === 'RESET') undoBrowserBack();
   });

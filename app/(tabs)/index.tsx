@@ -10,7 +10,7 @@ import { Tiles } from '@/components/home/tiles';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SearchPill } from '@/components/search-pill';
-import { openScanned } from '@/components/stock/links';
+import { openScanned } from '@/components/stock/open-scanned';
 import { Text } from '@/components/text';
 import { useAppUpdate } from '@/lib/device/app-update';
 import { useRecords } from '@/lib/live/records';

@@ -2,13 +2,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ListScreen } from '@/components/list-screen';
-import { openScanned } from '@/components/stock/links';
+import { OlderRowsMissing } from '@/components/older-rows-missing';
+import { openScanned } from '@/components/stock/open-scanned';
 import { PackCard } from '@/components/stock/pack-card';
 import { BinCard, ProductCard } from '@/components/stock/stock-cards';
-import { OlderRowsMissing } from '@/components/stock/use-history';
 import { useOlder } from '@/lib/live/older-records';
 import { currentRecords, useRecords } from '@/lib/live/records';
 import { readSerial } from '@/lib/warehouse/barcodes';
+import { notHeld } from '@/lib/warehouse/lookups';
 import { hasLotLike, searchStock, type Found } from '@/lib/warehouse/queries/stock-search';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
 import { toast } from '@/components/toast';
@@ -35,7 +36,7 @@ export default function StockScreen(): ReactNode {
   // Older packs matter only to a search for a lot, so the server is spared the others.
   const older = useOlder('packs', { q: sought }, sought.trim() !== '' && held.every((found) => 'lot' in found));
   const items = useMemo(
-    () => held.concat(older.rows.filter((pack) => hasLotLike(pack, sought) && !currentRecords().get('packs', pack.id))),
+    () => held.concat(notHeld(currentRecords(), 'packs', older.rows).filter((pack) => hasLotLike(pack, sought))),
     [held, older.rows, sought],
   );
 
@@ -56,7 +57,7 @@ export default function StockScreen(): ReactNode {
         onSubmit: () => openIfCode(search),
         onScan: openScanned,
       }}
-      header={older.offline && <OlderRowsMissing />}
+      header={older.offline && <OlderRowsMissing rows="packs" />}
       items={items}
       keyOf={(found) => found.id}
       renderItem={renderFound}

@@ -11,7 +11,7 @@ import { Scanner } from '@/components/scanner/scanner';
 import { Screen } from '@/components/screen';
 import { LoadingState } from '@/components/states';
 import { Text } from '@/components/text';
-import { borrowRecord, useFetched } from '@/lib/live/older-records';
+import { resolveOnServer, useFetched } from '@/lib/live/older-records';
 import { currentRecords, useHistoryComplete, useRecords } from '@/lib/live/records';
 import { requireOnHand } from '@/lib/warehouse/actions/storing';
 import { isOnHand } from '@/lib/warehouse/indexes';
@@ -27,10 +27,10 @@ export default function AdjustScreen(): ReactNode {
   const historyComplete = useHistoryComplete();
 
   async function takePack(code: string): Promise<void> {
-    const first = resolveBarcode(currentRecords(), code);
+    let scanned = resolveBarcode(currentRecords(), code);
     // Goods can come back long after this device has dropped their pack.
-    if (first.kind === 'unknown' && first.serial && !historyComplete) await borrowRecord('packs', first.serial);
-    const scanned = resolveBarcode(currentRecords(), code);
+    if (scanned.kind === 'unknown' && scanned.serial && !historyComplete)
+      scanned = await resolveOnServer(scanned.serial);
     if (scanned.kind !== 'pack') refuseScan(scanned, 'a pack');
     if (scanned.pack.voided) requireOnHand(scanned.pack);
     setPackId(scanned.pack.id);

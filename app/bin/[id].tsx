@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { FactRow, Facts } from '@/components/fact-row';
+import { MissingRecord } from '@/components/missing-record';
 import { openLabels } from '@/components/printing/open-labels';
 import { HoldingsScreen } from '@/components/stock/holdings-screen';
-import { MissingRecord } from '@/components/stock/missing-record';
 import { useRecords } from '@/lib/live/records';
 
 export default function BinScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const bin = useRecords((records) => records.get('bins', id), [id]);
   const packs = useRecords((records) => records.count('packsByBin', id), [id]);
-  if (!bin) return <MissingRecord title="Bin" />;
+  if (!bin) return <MissingRecord title="Bin" back="/stock" />;
   return (
     <HoldingsScreen of="bin" id={id}>
       <Facts>

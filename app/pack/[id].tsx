@@ -3,13 +3,14 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
+import { adjustHref } from '@/components/links';
 import { ListScreen } from '@/components/list-screen';
+import { MissingRecord } from '@/components/missing-record';
 import { Notice } from '@/components/notice';
 import { openLabels } from '@/components/printing/open-labels';
 import { HandheldScans } from '@/components/scanner/handheld-scans';
 import { SectionHeading } from '@/components/section-heading';
-import { openScanned } from '@/components/stock/links';
-import { MissingRecord } from '@/components/stock/missing-record';
+import { openScanned } from '@/components/stock/open-scanned';
 import { PackFacts } from '@/components/stock/pack-facts';
 import { useHistory } from '@/components/stock/use-history';
 import { useFetched } from '@/lib/live/older-records';
@@ -23,7 +24,7 @@ export default function PackScreen(): ReactNode {
   const fetched = useFetched('packs', id);
   const pack = useRecords((records) => records.get('packs', id), [id]);
   const { warning, ...history } = useHistory(useMemo(() => ({ packId: id }), [id]));
-  if (!pack) return <MissingRecord title="Pack" {...fetched} />;
+  if (!pack) return <MissingRecord title="Pack" back="/stock" {...fetched} />;
   return (
     <ListScreen
       title="Pack"
@@ -43,7 +44,7 @@ export default function PackScreen(): ReactNode {
             <Button
               kind="secondary"
               label={isOnHand(pack) ? 'Adjust quantity' : 'Bring back into stock'}
-              onPress={() => router.push({ pathname: '/admin/adjust', params: { packId: id } })}
+              onPress={() => router.push(adjustHref(id))}
             />
           )}
           <SectionHeading title="History" note="Newest first" />

@@ -3,17 +3,14 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 
 import { OrderList } from '@/components/floor/order-list';
-import { toast } from '@/components/toast';
-import { perform } from '@/lib/live/records';
+import { performAndToast } from '@/components/outcomes';
 import { startPick } from '@/lib/warehouse/actions/picking';
 import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
 
 const TO_PICK: SalesOrderStatus[] = ['open', 'picking'];
 
 async function startOrResume({ id }: SalesOrder): Promise<void> {
-  const outcome = await perform(startPick(id));
-  if (outcome.ok) router.navigate(`/pick/${id}`);
-  else toast(outcome.refusal.message, 'danger');
+  if (await performAndToast(startPick(id))) router.navigate(`/pick/${id}`);
 }
 
 export default function PickListScreen(): ReactNode {

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/card';
+import { MissingRecord } from '@/components/missing-record';
 import { HoldingsScreen } from '@/components/stock/holdings-screen';
-import { MissingRecord } from '@/components/stock/missing-record';
 import { stockBadges } from '@/components/stock/stock-cards';
 import { useRecords } from '@/lib/live/records';
 import { stockOf } from '@/lib/warehouse/reports/stock-on-hand';
@@ -17,7 +17,7 @@ export default function ProductScreen(): ReactNode {
     },
     [id],
   );
-  if (!stock) return <MissingRecord title="Product" />;
+  if (!stock) return <MissingRecord title="Product" back="/stock" />;
   const { sku, name, barcode, unit } = stock.product;
   return (
     <HoldingsScreen of="product" id={id}>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MissingRecord } from '@/components/receiving/missing-record';
+import { MissingRecord } from '@/components/missing-record';
 import { ReceiptPacks } from '@/components/receiving/receipt-packs';
 import { useFetched } from '@/lib/live/older-records';
 import { useRecords } from '@/lib/live/records';
@@ -12,7 +12,13 @@ export default function ReceiptDetail(): ReactNode {
   const receipt = useRecords((records) => records.get('receipts', id), [id]);
   if (!receipt)
     return (
-      <MissingRecord noun="Receipt" message="If the server refused it, it is under Needs attention." {...fetched} />
+      <MissingRecord
+        back="/receive"
+        backLabel="Open orders"
+        title="Receipt"
+        message="If the server refused it, it is under Needs attention."
+        {...fetched}
+      />
     );
   return <ReceiptPacks key={id} receipt={receipt} />;
 }

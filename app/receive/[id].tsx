@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MissingRecord } from '@/components/receiving/missing-record';
+import { MissingRecord } from '@/components/missing-record';
 import { OrderReceiver } from '@/components/receiving/order-receiver';
 import { useFetched } from '@/lib/live/older-records';
 import { useRecords } from '@/lib/live/records';
@@ -10,6 +10,15 @@ export default function PurchaseOrderToReceive(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const fetched = useFetched('purchaseOrders', id);
   const order = useRecords((records) => records.get('purchaseOrders', id), [id]);
-  if (!order) return <MissingRecord noun="Order" message="It may have been deleted." {...fetched} />;
+  if (!order)
+    return (
+      <MissingRecord
+        back="/receive"
+        backLabel="Open orders"
+        title="Order"
+        message="It may have been deleted."
+        {...fetched}
+      />
+    );
   return <OrderReceiver key={id} order={order} />;
 }

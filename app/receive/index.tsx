@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { Segmented } from '@/components/choices';
 import { ListScreen } from '@/components/list-screen';
 import { Notice } from '@/components/notice';
+import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { openLine } from '@/components/receiving/open-line';
 import { OrderCard } from '@/components/receiving/order-card';
 import { followScan } from '@/components/receiving/scans';
@@ -110,9 +111,7 @@ export default function PurchaseOrdersToReceive(): ReactNode {
         ) : (
           <>
             <Segmented hideLabel label="Orders" options={LISTS} value={closed} onChange={setClosed} />
-            {older.offline && (
-              <Notice tone="warning" message="Older orders are left out until the server can be reached." />
-            )}
+            {older.offline && <OlderRowsMissing rows="orders" />}
           </>
         )
       }

@@ -7,14 +7,15 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { ListScreen } from '@/components/list-screen';
+import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { DayRangeFields } from '@/components/reports/day-range-fields';
 import { ExportButton } from '@/components/reports/export-button';
-import { OlderRowsMissing } from '@/components/stock/use-history';
 import { Text } from '@/components/text';
 import { readAllPages } from '@/lib/live/older-records';
 import { useHistoryComplete, useRecords } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';
 import { localDay, spanOf, type DayRange, type Span } from '@/lib/warehouse/days';
+import { notHeld } from '@/lib/warehouse/lookups';
 import type { ArchivePage } from '@/lib/warehouse/protocol';
 import type { PickSession } from '@/lib/warehouse/records';
 import { PICKING_COLUMNS, pickingEfficiency, type PickerFigures } from '@/lib/warehouse/reports/picking-efficiency';
@@ -64,7 +65,7 @@ export default function PickingEfficiencyScreen(): ReactNode {
   const older = useQuery({ queryKey: ['pick sessions', span], queryFn: () => serverSessions(span), enabled });
   const pickers = useRecords(
     (records) => {
-      const dropped = older.data?.filter(({ id }) => !records.get('pickSessions', id)) ?? [];
+      const dropped = notHeld(records, 'pickSessions', older.data ?? []);
       return pickingEfficiency(records, [...records.all('pickSessions'), ...dropped], span, user);
     },
     [older.data, span, user],
@@ -78,7 +79,7 @@ export default function PickingEfficiencyScreen(): ReactNode {
       header={
         <>
           <DayRangeFields value={days} onChange={setDays} />
-          {incomplete && <OlderRowsMissing />}
+          {incomplete && <OlderRowsMissing rows="picks" />}
         </>
       }
       items={older.isLoading ? [] : pickers}

@@ -3,10 +3,10 @@ import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { Segmented } from '@/components/choices';
+import { openShipment } from '@/components/links';
 import { ListScreen } from '@/components/list-screen';
-import { Notice } from '@/components/notice';
+import { OlderRowsMissing } from '@/components/older-rows-missing';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
-import { shipmentHref } from '@/components/shipments/links';
 import { ShipmentCard } from '@/components/shipments/shipment-card';
 import { useOlder } from '@/lib/live/older-records';
 import { currentRecords, useRecords } from '@/lib/live/records';
@@ -30,7 +30,7 @@ export default function ShipmentsScreen(): ReactNode {
   function onScan(code: string): Verdict {
     const found = shipmentScanned(currentRecords(), code);
     if (!found.ok) return found;
-    if (found.value) router.push(shipmentHref(found.value));
+    if (found.value) openShipment(found.value);
     else {
       setStatus(null);
       setTyped(code);
@@ -46,9 +46,7 @@ export default function ShipmentsScreen(): ReactNode {
       header={
         <>
           <Segmented label="Status" hideLabel options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-          {offline && (
-            <Notice tone="warning" message="Older shipments are missing here until the server can be reached." />
-          )}
+          {offline && <OlderRowsMissing rows="shipments" />}
         </>
       }
       items={shipments}

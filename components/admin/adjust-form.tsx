@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/button';
-import { confirm } from '@/components/confirm';
+import { confirmDiscard } from '@/components/confirm';
 import { FormNumber, FormText } from '@/components/form-fields';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -44,13 +44,7 @@ export function AdjustForm({ pack, onAdjusted, onOtherPack }: Props): ReactNode 
   useLeaveGuard(isDirty);
 
   async function startOver(): Promise<void> {
-    const question = {
-      title: 'Discard this count?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    };
-    if (!isDirty || (await confirm(question))) onOtherPack();
+    if (!isDirty || (await confirmDiscard('Discard this count?'))) onOtherPack();
   }
 
   async function save(): Promise<void> {

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { Button } from '@/components/button';
 import { goBack } from '@/components/header';
+import { MissingRecord } from '@/components/missing-record';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
@@ -16,8 +17,7 @@ import { NOUNS } from '@/lib/warehouse/lookups';
 import type { Tables } from '@/lib/warehouse/records';
 
 import type { CatalogueTable } from './catalogue-list';
-import { LISTS, NEW } from './lists';
-import { MissingRecord } from './missing-record';
+import { LISTS, missingFrom, NEW } from './lists';
 import { useAdminForm } from './use-admin-form';
 
 type Props<T extends CatalogueTable, Typed extends FieldValues> = {
@@ -34,7 +34,11 @@ export function CatalogueForm<T extends CatalogueTable, Typed extends FieldValue
   const { id } = useLocalSearchParams<{ id: string }>();
   const { table } = props;
   const record = useRecords((records) => records.get(table, id), [table, id]);
-  return record || id === NEW ? <Form key={id} {...props} record={record} /> : <MissingRecord table={table} />;
+  return record || id === NEW ? (
+    <Form key={id} {...props} record={record} />
+  ) : (
+    <MissingRecord {...missingFrom(table)} />
+  );
 }
 
 function Form<T extends CatalogueTable, Typed extends FieldValues>(

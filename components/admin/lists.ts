@@ -5,6 +5,7 @@ import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 
+import type { MissingRecordProps } from '@/components/missing-record';
 import type { ImportKind } from '@/lib/warehouse/import/kinds';
 
 export type AdminTable = 'users' | 'products' | 'bins' | 'purchaseOrders' | 'salesOrders';
@@ -40,3 +41,9 @@ export const LISTS: Record<AdminTable, AdminList> = {
     importKind: 'sales-orders',
   },
 };
+
+export function missingFrom(table: AdminTable): MissingRecordProps {
+  const { title, formTitle, path } = LISTS[table];
+  const message = 'It was deleted, or has not reached this device yet.';
+  return { title: formTitle, message, back: path, backLabel: `All ${title.toLowerCase()}` };
+}

@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { goBack } from '@/components/header';
 import { ListScreen } from '@/components/list-screen';
+import { MissingRecord } from '@/components/missing-record';
 import { Notice } from '@/components/notice';
 import { SearchPill } from '@/components/search-pill';
 import { SectionHeading } from '@/components/section-heading';
@@ -23,8 +24,7 @@ import { nextOrderNumber } from '@/lib/warehouse/queries/order-numbers';
 import type { Tables } from '@/lib/warehouse/records';
 import { counted } from '@/lib/warehouse/wording';
 
-import { LISTS, NEW } from './lists';
-import { MissingRecord } from './missing-record';
+import { LISTS, missingFrom, NEW } from './lists';
 import { OrderStanding } from './order-standing';
 import { isLocked, type LineOf, linesOf, type OrderTable } from './orders';
 import { useAdminForm } from './use-admin-form';
@@ -55,7 +55,7 @@ export function OrderForm<T extends OrderTable, Typed extends FieldValues>(props
   return id === opened || id === NEW ? (
     <Form key={id} {...props} order={order} />
   ) : (
-    <MissingRecord table={table} {...fetched} />
+    <MissingRecord {...missingFrom(table)} {...fetched} />
   );
 }
 
@@ -87,7 +87,7 @@ function Form<T extends OrderTable, Typed extends FieldValues>(
     close();
   }
 
-  if (gone) return <MissingRecord table={table} />;
+  if (gone) return <MissingRecord {...missingFrom(table)} />;
   return (
     <ListScreen
       title={formTitle}

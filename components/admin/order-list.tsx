@@ -1,10 +1,11 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { Segmented } from '@/components/choices';
-import { Notice } from '@/components/notice';
+import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { useOlder } from '@/lib/live/older-records';
 import { currentRecords, useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
+import { notHeld } from '@/lib/warehouse/lookups';
 import { sortedBy } from '@/lib/warehouse/ordering';
 import { isLive } from '@/lib/warehouse/retention';
 import { counted } from '@/lib/warehouse/wording';
@@ -29,7 +30,7 @@ export function OrderList({ table }: { table: OrderTable }): ReactNode {
   const rows = useRecords(
     (records) => {
       const held: Order[] = records.all(table).filter((order) => all || isLive(table, order));
-      const dropped = olderRows.filter(({ id }) => !records.get(table, id));
+      const dropped = notHeld(records, table, olderRows);
       return sortedBy([...held, ...dropped], ({ createdAt, number }) => createdAt + number).reverse();
     },
     [table, all, olderRows],
@@ -48,7 +49,7 @@ export function OrderList({ table }: { table: OrderTable }): ReactNode {
       header={
         <>
           {q === '' && <Segmented label="Show" hideLabel options={VIEWS} value={showAll} onChange={setShowAll} />}
-          {older.offline && <Notice tone="warning" message="You are offline, so older orders are missing here." />}
+          {older.offline && <OlderRowsMissing rows="orders" />}
         </>
       }
     />

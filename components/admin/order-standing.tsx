@@ -7,15 +7,14 @@ import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { confirm } from '@/components/confirm';
 import { ShortRelease } from '@/components/floor/short-release';
+import { shipmentHref } from '@/components/links';
 import { Notice } from '@/components/notice';
+import { performAndToast } from '@/components/outcomes';
 import { StoppedOrderNotice } from '@/components/receiving/order-controls';
-import { shipmentHref } from '@/components/shipments/links';
-import { toast } from '@/components/toast';
-import { perform, useRecords } from '@/lib/live/records';
+import { useRecords } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';
 import { cancelPurchaseOrder, cancelSalesOrder, resumePicking } from '@/lib/warehouse/actions/orders';
 import { deleteRecord } from '@/lib/warehouse/actions/records';
-import type { Action } from '@/lib/warehouse/actions/scene';
 import { dayInWords } from '@/lib/warehouse/days';
 import { userNameOf } from '@/lib/warehouse/lookups';
 import type { SalesOrder } from '@/lib/warehouse/records';
@@ -23,13 +22,6 @@ import { deletionObstacle } from '@/lib/warehouse/rules/editing-orders';
 import { counted } from '@/lib/warehouse/wording';
 
 import { badgesOf, isLocked, type Order } from './orders';
-
-async function run(action: Action<unknown>, done: string): Promise<boolean> {
-  const outcome = await perform(action);
-  if (outcome.ok) toast(done);
-  else toast(outcome.refusal.message, 'danger');
-  return outcome.ok;
-}
 
 function putBackAdvice({ packCount }: SalesOrder): string {
   return packCount > 0 ? `${counted(packCount, 'picked pack')} must be scanned back into a bin, in Put-away.` : '';
@@ -45,7 +37,8 @@ async function cancel(order: Order): Promise<void> {
     cancelLabel: 'Keep it',
     danger: true,
   });
-  if (agreed) await run((isPurchase ? cancelPurchaseOrder : cancelSalesOrder)(order.id), `${order.number} cancelled`);
+  if (agreed)
+    await performAndToast((isPurchase ? cancelPurchaseOrder : cancelSalesOrder)(order.id), `${order.number} cancelled`);
 }
 
 /** Where an order stands, and what an admin can do to it as a whole. */
@@ -67,7 +60,7 @@ export function OrderStanding({ order, onDeleted }: { order: Order; onDeleted: (
     const question = { title: `Delete ${order.number}?`, message: 'This cannot be undone.', confirmLabel: 'Delete' };
     if (!(await confirm({ ...question, cancelLabel: 'Keep it', danger: true }))) return;
     const table = isPurchase ? 'purchaseOrders' : 'salesOrders';
-    if (await run(deleteRecord(table, order.id), `${order.number} deleted`)) onDeleted();
+    if (await performAndToast(deleteRecord(table, order.id), `${order.number} deleted`)) onDeleted();
   }
 
   const buttons = [
@@ -113,7 +106,7 @@ export function OrderStanding({ order, onDeleted }: { order: Order; onDeleted: (
             compact
             kind="secondary"
             label="Reopen order"
-            onPress={() => run(resumePicking(order.id), `${order.number} reopened`)}
+            onPress={() => performAndToast(resumePicking(order.id), `${order.number} reopened`)}
           />
         </Notice>
       )}

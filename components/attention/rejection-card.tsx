@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { noteHref } from '@/components/shipments/links';
+import { noteHref } from '@/components/links';
 import { Text } from '@/components/text';
 import { useRecords } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';

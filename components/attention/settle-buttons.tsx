@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { confirm } from '@/components/confirm';
+import { adjustHref } from '@/components/links';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
@@ -99,7 +100,7 @@ export function SettleButtons({ rejection, advice, author }: Props): ReactNode {
               compact
               kind="secondary"
               label={`Adjust ${barcode}`}
-              onPress={() => router.navigate(`/admin/adjust?packId=${id}`)}
+              onPress={() => router.navigate(adjustHref(id))}
             />
           ))}
           {packs.length === 0 && (

@@ -5,16 +5,10 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { confirm } from '@/components/confirm';
+import { toastOutcome } from '@/components/outcomes';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { discardQueue, sendOnBehalf, type StrandedQueue } from '@/lib/live/session';
-import type { Outcome } from '@/lib/warehouse/refusal';
 import { counted } from '@/lib/warehouse/wording';
-
-function report(outcome: Outcome<void>, success: string): void {
-  if (outcome.ok) toast(success);
-  else toast(outcome.refusal.message, 'danger');
-}
 
 /** Work that someone left unsent on this device when they were signed out. */
 export function StrandedQueueCard({ queue: { userId, displayName, count } }: { queue: StrandedQueue }): ReactNode {
@@ -23,13 +17,13 @@ export function StrandedQueueCard({ queue: { userId, displayName, count } }: { q
   async function send(): Promise<void> {
     const message = `Both your name and that of ${displayName} are recorded.`;
     if (await confirm({ title: `Send ${actions}?`, message, confirmLabel: 'Send' }))
-      report(await sendOnBehalf(userId), `Sending ${actions} for ${displayName}.`);
+      toastOutcome(await sendOnBehalf(userId), `Sending ${actions} for ${displayName}.`);
   }
 
   async function discard(): Promise<void> {
     const message = 'This cannot be undone. Goods that were really moved will not be where the records say.';
     if (await confirm({ title: `Discard ${actions}?`, message, confirmLabel: 'Discard', danger: true }))
-      report(await discardQueue(userId), `Discarded ${actions} of ${displayName}.`);
+      toastOutcome(await discardQueue(userId), `Discarded ${actions} of ${displayName}.`);
   }
 
   return (

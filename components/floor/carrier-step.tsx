@@ -3,12 +3,12 @@ import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/button';
+import { noteHref } from '@/components/links';
 import { Notice } from '@/components/notice';
 import { HandheldScans } from '@/components/scanner/handheld-scans';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { Sheet } from '@/components/sheet';
 import { CarrierFields } from '@/components/shipments/carrier-fields';
-import { noteHref } from '@/components/shipments/links';
 import { usePaper } from '@/components/shipments/use-paper';
 import { TextField } from '@/components/text-field';
 import { useLeaveGuard } from '@/components/use-leave-guard';

@@ -5,8 +5,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 
 import { OrderWarning } from '@/components/attention/order-warning';
+import { shipmentHref } from '@/components/links';
 import { Screen } from '@/components/screen';
-import { shipmentHref } from '@/components/shipments/links';
 import { EmptyState, type EmptyStateProps } from '@/components/states';
 import type { SalesOrder } from '@/lib/warehouse/records';
 import { counted } from '@/lib/warehouse/wording';

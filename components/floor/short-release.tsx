@@ -3,18 +3,12 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { askReason } from '@/components/confirm';
 import { Notice } from '@/components/notice';
-import { toast } from '@/components/toast';
-import { perform, useRecords } from '@/lib/live/records';
+import { performAndToast } from '@/components/outcomes';
+import { useRecords } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';
 import { orderTheRest, releaseShort, resumePicking } from '@/lib/warehouse/actions/orders';
-import type { Action } from '@/lib/warehouse/actions/scene';
 import type { SalesOrder } from '@/lib/warehouse/records';
 import { restOrderOf } from '@/lib/warehouse/rules/sales-orders';
-
-async function run(action: Action<unknown>): Promise<void> {
-  const outcome = await perform(action);
-  if (!outcome.ok) toast(outcome.refusal.message, 'danger');
-}
 
 /** Says that an order was released short. An admin can release it, order the rest, or take the release back. */
 export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
@@ -27,7 +21,7 @@ export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
       message: 'It goes to Dispatch with what is picked. The note shows what was not sent.',
       confirmLabel: 'Release',
     });
-    if (reason !== null) await run(releaseShort(order.id, reason));
+    if (reason !== null) await performAndToast(releaseShort(order.id, reason));
   }
 
   if (order.releasedShortReason === null) {
@@ -42,10 +36,20 @@ export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
       message={order.releasedShortReason}
     >
       {isAdmin && !rest && (
-        <Button compact kind="secondary" label="Order the rest" onPress={() => run(orderTheRest(order.id))} />
+        <Button
+          compact
+          kind="secondary"
+          label="Order the rest"
+          onPress={() => performAndToast(orderTheRest(order.id))}
+        />
       )}
       {isAdmin && !rest && order.status === 'picked' && (
-        <Button compact kind="secondary" label="Resume picking" onPress={() => run(resumePicking(order.id))} />
+        <Button
+          compact
+          kind="secondary"
+          label="Resume picking"
+          onPress={() => performAndToast(resumePicking(order.id))}
+        />
       )}
     </Notice>
   );

@@ -6,11 +6,10 @@ import { Button, IconButton } from '@/components/button';
 import { SwitchRow } from '@/components/choices';
 import { askReason } from '@/components/confirm';
 import { Notice } from '@/components/notice';
+import { performAndToast } from '@/components/outcomes';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { signalRefusal } from '@/lib/device/haptics';
-import { perform } from '@/lib/live/records';
 import { useUser } from '@/lib/live/session';
 import { colors } from '@/lib/theme';
 import { closeShort, reopenPurchaseOrder } from '@/lib/warehouse/actions/orders';
@@ -23,11 +22,9 @@ import { takesDeliveries } from '@/lib/warehouse/rules/receiving';
 type Props = { order: PurchaseOrder };
 
 async function change(action: Action<void>): Promise<boolean> {
-  const outcome = await perform(action);
-  if (outcome.ok) return true;
-  signalRefusal();
-  toast(outcome.refusal.message, 'danger');
-  return false;
+  const done = await performAndToast(action);
+  if (!done) signalRefusal();
+  return done;
 }
 
 function allowOverReceipt(order: PurchaseOrder, allowed: boolean): Promise<boolean> {

@@ -1,5 +1,5 @@
 import { confirm } from '@/components/confirm';
-import { toast } from '@/components/toast';
+import { toastOutcome } from '@/components/outcomes';
 import { signOut } from '@/lib/live/session';
 import { counted } from '@/lib/warehouse/wording';
 
@@ -16,7 +16,5 @@ export async function confirmSignOut(unsent: number): Promise<void> {
         }
       : { title: 'Sign out?', message: 'You will need a new code to sign in again.', confirmLabel: 'Sign out' },
   );
-  if (!agreed) return;
-  const outcome = await signOut();
-  if (!outcome.ok) toast(outcome.refusal.message, 'danger');
+  if (agreed) toastOutcome(await signOut());
 }

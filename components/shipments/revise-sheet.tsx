@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/button';
-import { confirm } from '@/components/confirm';
+import { confirmDiscard } from '@/components/confirm';
 import { Notice } from '@/components/notice';
 import { HandheldScans } from '@/components/scanner/handheld-scans';
 import { Sheet } from '@/components/sheet';
@@ -35,13 +35,7 @@ export function ReviseSheet({ before, onClose }: { before: Dispatch; onClose: ()
   }
 
   async function close(): Promise<void> {
-    const question = {
-      title: 'Discard the change?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    };
-    if (!changed || (await confirm(question))) onClose();
+    if (!changed || (await confirmDiscard('Discard the change?'))) onClose();
   }
 
   return (

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/card';
 import { Facts } from '@/components/fact-row';
+import { noteHref } from '@/components/links';
 import { SectionHeading } from '@/components/section-heading';
 import { useRecords } from '@/lib/live/records';
 import { timeInWords } from '@/lib/warehouse/days';
 import { userNameOf } from '@/lib/warehouse/lookups';
 import { changeIn } from '@/lib/warehouse/queries/shipments';
 import type { Dispatch } from '@/lib/warehouse/records';
-
-import { noteHref } from './links';
 
 /** Newest first. A note that was never revised needs no list. */
 export function RevisionList({ dispatch }: { dispatch: Dispatch }): ReactNode {

@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { BadgeProps } from '@/components/badge';
 import { Card } from '@/components/card';
+import { openShipment } from '@/components/links';
 import { dayInWords } from '@/lib/warehouse/days';
 import { type Shipment, noteTotals } from '@/lib/warehouse/queries/shipments';
 import { DISPATCH_STATUSES } from '@/lib/warehouse/statuses';
 import { counted } from '@/lib/warehouse/wording';
-
-import { shipmentHref } from './links';
 
 const NOT_CONFIRMED: BadgeProps = { label: 'Not confirmed', tone: 'danger' };
 const PART_DELIVERY: BadgeProps = { label: 'Part delivery' };
@@ -26,7 +24,7 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactNode {
       title={note.order.customer}
       detail={`${dayInWords(note.date)} · ${counted(packs, 'pack')}\n${carriage}`}
       badge={shortLines > 0 ? [badge, PART_DELIVERY] : badge}
-      onPress={() => router.push(shipmentHref(id))}
+      onPress={() => openShipment(id)}
     />
   );
 }

@@ -8,10 +8,11 @@ import { Columns } from '@/components/columns';
 import { confirm } from '@/components/confirm';
 import { FactRow, Facts } from '@/components/fact-row';
 import { ShortRelease } from '@/components/floor/short-release';
+import { noteHref } from '@/components/links';
 import { ListScreen } from '@/components/list-screen';
+import { performAndToast } from '@/components/outcomes';
 import { SectionHeading } from '@/components/section-heading';
-import { toast } from '@/components/toast';
-import { perform, useRecords } from '@/lib/live/records';
+import { useRecords } from '@/lib/live/records';
 import { advanceDispatch } from '@/lib/warehouse/actions/dispatching';
 import type { NoteLine } from '@/lib/warehouse/entries';
 import { nextStatus, noteTotals } from '@/lib/warehouse/queries/shipments';
@@ -19,7 +20,6 @@ import type { Dispatch } from '@/lib/warehouse/records';
 import { DISPATCH_STATUSES } from '@/lib/warehouse/statuses';
 import { counted, figure } from '@/lib/warehouse/wording';
 
-import { noteHref } from './links';
 import { ReviseSheet } from './revise-sheet';
 import { RevisionList } from './revision-list';
 import { ShipmentSteps } from './shipment-steps';
@@ -33,9 +33,7 @@ function AdvanceButton({ dispatch }: { dispatch: Dispatch }): ReactNode {
       message: 'Your name and the time are recorded. This cannot be taken back.',
       confirmLabel: DISPATCH_STATUSES[next].label,
     });
-    if (!sure) return;
-    const outcome = await perform(advanceDispatch(dispatch.id, next));
-    if (!outcome.ok) toast(outcome.refusal.message, 'danger');
+    if (sure) await performAndToast(advanceDispatch(dispatch.id, next));
   };
   return <Button label={`Mark as ${next}`} onPress={advance} />;
 }

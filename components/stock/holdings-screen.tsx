@@ -8,7 +8,7 @@ import { oldestFirst } from '@/lib/warehouse/queries/stock-search';
 import type { Movement, Pack } from '@/lib/warehouse/records';
 import { totalsByBin, type BinStock } from '@/lib/warehouse/reports/stock-on-hand';
 
-import { openScanned } from './links';
+import { openScanned } from './open-scanned';
 import { PackCard } from './pack-card';
 import { BinStockCard } from './stock-cards';
 import { useHistory } from './use-history';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/card';
+import { openPack } from '@/components/links';
 import { Text } from '@/components/text';
 import { useRecords } from '@/lib/live/records';
 import { timeInWords } from '@/lib/warehouse/days';
@@ -8,8 +9,6 @@ import { UNCONFIRMED_SEQ, type Movement } from '@/lib/warehouse/records';
 import { logRow, type LogRow } from '@/lib/warehouse/reports/movement-log';
 import { MOVEMENT_KINDS, type Shown } from '@/lib/warehouse/statuses';
 import { figure } from '@/lib/warehouse/wording';
-
-import { openPack } from './pack-card';
 
 const PENDING: Shown = { label: 'Not synced yet', tone: 'warning' };
 

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Card } from '@/components/card';
+import { openPack } from '@/components/links';
 import { useRecords } from '@/lib/live/records';
 import { dayInWords, isExpired, localDay } from '@/lib/warehouse/days';
 import { binCodeOf } from '@/lib/warehouse/lookups';
@@ -17,10 +17,6 @@ export function lotBadges(pack: Pick<Pack, 'lot' | 'expiry'>): Shown[] {
     ...lot,
     { label: `${expired ? 'Expired' : 'Expires'} ${dayInWords(pack.expiry)}`, tone: expired ? 'danger' : 'neutral' },
   ];
-}
-
-export function openPack(id: string): void {
-  router.push({ pathname: '/pack/[id]', params: { id } });
 }
 
 type Props = Omit<ComponentProps<typeof Card>, 'badge'> & {

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/badge';
 import { FactRow, Facts } from '@/components/fact-row';
+import { openBin, openPack, openProduct, openShipment } from '@/components/links';
 import { useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
 import type { Pack, Table, Tables } from '@/lib/warehouse/records';
 import { packStatus } from '@/lib/warehouse/statuses';
 import { figure } from '@/lib/warehouse/wording';
 
-import { openBin, openProduct, openShipment } from './links';
-import { lotBadges, openPack } from './pack-card';
+import { lotBadges } from './pack-card';
 
 function useNamed<T extends Table>(table: T, id: string | null | undefined): Tables[T] | undefined {
   return useRecords((records) => (id ? records.get(table, id) : undefined), [table, id]);
@@ -42,7 +42,7 @@ export function PackFacts({ pack }: { pack: Pack }): ReactNode {
       <FactRow
         label="Receipt"
         value={received}
-        onPress={receiptId ? () => router.push({ pathname: '/receipt/[id]', params: { id: receiptId } }) : undefined}
+        onPress={receiptId ? () => router.push(`/receipt/${receiptId}`) : undefined}
       />
       {parentPackId && (
         <FactRow

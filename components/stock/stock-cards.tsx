@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/card';
+import { openBin, openProduct } from '@/components/links';
 import { useRecords } from '@/lib/live/records';
 import type { Bin, Product } from '@/lib/warehouse/records';
 import { stockOf, type BinStock, type ProductStock } from '@/lib/warehouse/reports/stock-on-hand';
 import type { Shown } from '@/lib/warehouse/statuses';
 import { counted, figure } from '@/lib/warehouse/wording';
-
-import { openBin, openProduct } from './links';
 
 const INACTIVE: Shown = { label: 'Inactive', tone: 'neutral' };
 

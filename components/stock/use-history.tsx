@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 
 import type { ListScreen } from '@/components/list-screen';
-import { Notice } from '@/components/notice';
+import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { useOlderMovements } from '@/lib/live/older-records';
 import { useRecords } from '@/lib/live/records';
 import type { MovementFilter } from '@/lib/warehouse/protocol';
@@ -10,15 +10,6 @@ import type { Movement } from '@/lib/warehouse/records';
 import { heldMovements, olderThan } from '@/lib/warehouse/reports/movement-log';
 
 import { MovementCard } from './movement-card';
-
-export function OlderRowsMissing(): ReactNode {
-  return (
-    <Notice
-      tone="warning"
-      message="Older history is on the server, which cannot be reached. This shows only what the device holds."
-    />
-  );
-}
 
 type HistoryList = Pick<
   ComponentProps<typeof ListScreen<Movement>>,
@@ -43,6 +34,6 @@ export function useHistory(filter: MovementFilter, wanted = true): HistoryList {
     empty: { icon: History, title: 'No movements', message: 'Receipts, put-aways, picks and dispatches appear here.' },
     loading: older.loading,
     more: older.more ?? undefined,
-    warning: older.offline && <OlderRowsMissing />,
+    warning: older.offline && <OlderRowsMissing rows="movements" />,
   };
 }

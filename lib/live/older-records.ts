@@ -8,10 +8,10 @@ import type {
   MovementPage,
 } from '@/lib/warehouse/protocol';
 import type { Movement, Tables } from '@/lib/warehouse/records';
-import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { resolveBarcode, type Scanned } from '@/lib/warehouse/resolve-barcode';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useHistoryComplete, useRecords } from './records';
+import { currentRecords, useHistoryComplete, useRecords } from './records';
 import { runningDevice, useLive } from './running-device';
 import { callServer, ServerError } from './server-calls';
 
@@ -99,7 +99,7 @@ export async function readAllPages<P extends { next: string | null }>(
 }
 
 /** Lends the store a record that it has dropped, with all that its screen shows. False if the server has none either. */
-export async function borrowRecord(table: ArchiveTable, idOrBarcode: string): Promise<boolean> {
+async function borrowRecord(table: ArchiveTable, idOrBarcode: string): Promise<boolean> {
   try {
     const family = await callServer<Family>('GET', `/archive/${table}/${encodeURIComponent(idOrBarcode)}`);
     const { store } = runningDevice();
@@ -110,6 +110,12 @@ export async function borrowRecord(table: ArchiveTable, idOrBarcode: string): Pr
     if (error instanceof ServerError && error.status === 404) return false;
     throw error;
   }
+}
+
+/** What a pack barcode or note number stands for, once the server was asked for it. Throws if it cannot be asked. */
+export async function resolveOnServer(serial: string): Promise<Scanned> {
+  await borrowRecord(serial.startsWith('PK') ? 'packs' : 'dispatches', serial);
+  return resolveBarcode(currentRecords(), serial);
 }
 
 /**

@@ -25,6 +25,11 @@ export function need<T extends Table>(records: Records, table: T, id: string | n
   return (id ? records.get(table, id) : undefined) ?? refuse('not_found', `That ${NOUNS[table]} does not exist.`);
 }
 
+/** Of the server's rows, those that the device lacks. Its own copy wins, since it has the changes that are not sent yet. */
+export function notHeld<T extends Table>(records: Records, table: T, older: readonly Tables[T][]): Tables[T][] {
+  return older.filter(({ id }) => !records.get(table, id));
+}
+
 export function skuOf(records: Records, productId: string): string {
   return records.get('products', productId)?.sku ?? 'an unknown product';
 }

@@ -146,7 +146,7 @@ test.describe('on a device that holds only the newest history', () => {
 
     await page.context().setOffline(true);
     await page.getByRole('radio', { name: 'Closed' }).click();
-    await expect(status(page, 'Older orders are left out')).toBeVisible();
+    await expect(status(page, 'Older orders are missing')).toBeVisible();
     await expect(card(page, 'PO-1043')).toBeHidden();
     await page.context().setOffline(false);
     await page.getByRole('searchbox').fill('harbour');

@@ -192,7 +192,7 @@ test.describe('on a device that holds only the newest history', () => {
     const page = await device({ path: '/reports' });
     await page.context().setOffline(true);
     await button(page, 'Movement log').click();
-    await expect(page.getByText('Older history is on the server')).toBeVisible();
+    await expect(page.getByText('Older movements are missing')).toBeVisible();
     const { rows, name } = await exported(page, 'Export these');
     expect([rows.length, name.includes('incomplete')]).toEqual([2, true]);
   });

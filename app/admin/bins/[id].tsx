@@ -6,9 +6,9 @@ import { CatalogueForm } from '@/components/admin/catalogue-form';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { FormSegmented, FormSwitch, FormText } from '@/components/form-fields';
+import { openBin } from '@/components/links';
 import { Notice } from '@/components/notice';
 import { openLabels } from '@/components/printing/open-labels';
-import { openBin } from '@/components/stock/links';
 import { FIELDS } from '@/lib/warehouse/fields';
 import { isSystemBin } from '@/lib/warehouse/founding';
 

@@ -6,7 +6,7 @@ import { CatalogueForm } from '@/components/admin/catalogue-form';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { FormNumber, FormScan, FormSwitch, FormText } from '@/components/form-fields';
-import { openProduct } from '@/components/stock/links';
+import { openProduct } from '@/components/links';
 import { FIELDS, typedNumber } from '@/lib/warehouse/fields';
 import { USUAL_UNIT } from '@/lib/warehouse/import/kinds';
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MissingRecord } from '@/components/missing-record';
 import { LineReceiver } from '@/components/receiving/line-receiver';
-import { MissingRecord } from '@/components/receiving/missing-record';
 import { useRecords } from '@/lib/live/records';
 
 export default function LineToReceive(): ReactNode {
@@ -16,7 +16,15 @@ export default function LineToReceive(): ReactNode {
     },
     [id],
   );
-  if (!found) return <MissingRecord noun="Line" message="It may have been taken off its order." />;
+  if (!found)
+    return (
+      <MissingRecord
+        back="/receive"
+        backLabel="Open orders"
+        title="Line"
+        message="It may have been taken off its order."
+      />
+    );
   // A count of one product must not carry over if an admin gives the line another.
   return <LineReceiver key={id + found.product.id} {...found} ticked={ticked === '1'} />;
 }

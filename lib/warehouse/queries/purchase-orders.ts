@@ -1,5 +1,5 @@
 import type { Holdings } from '@/lib/warehouse/indexes';
-import { need, poLinesOf } from '@/lib/warehouse/lookups';
+import { need, notHeld, poLinesOf } from '@/lib/warehouse/lookups';
 import type { POLine, Product, PurchaseOrder, PurchaseOrderStatus, Receipt } from '@/lib/warehouse/records';
 import { outstanding, receivable, takesDeliveries } from '@/lib/warehouse/rules/receiving';
 import { matching, searchText, searchWords } from '@/lib/warehouse/search';
@@ -57,14 +57,14 @@ export function waitingOrders(records: Holdings, search: string): PurchaseOrder[
   return searchOrders(records, ['open', 'partial'], search).sort(oldestFirst);
 }
 
-/** Closed and cancelled orders, newest first. `older` are the server's, of which the device's own copy is the newer. */
+/** Closed and cancelled orders, newest first. `older` are the server's. */
 export function finishedOrders(
   records: Holdings,
   search: string,
   older: readonly PurchaseOrder[] = [],
 ): PurchaseOrder[] {
-  const dropped = older.filter(
-    ({ id, status }) => !records.get('purchaseOrders', id) && (status === 'closed' || status === 'cancelled'),
+  const dropped = notHeld(records, 'purchaseOrders', older).filter(
+    ({ status }) => status === 'closed' || status === 'cancelled',
   );
   return [...searchOrders(records, ['closed', 'cancelled'], search), ...dropped].sort((a, b) => oldestFirst(b, a));
 }

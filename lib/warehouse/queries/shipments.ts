@@ -1,6 +1,7 @@
 import { codeKey, readSerial } from '@/lib/warehouse/barcodes';
 import { editIn, type EditOf, type Note } from '@/lib/warehouse/entries';
 import { LISTED, type Holdings } from '@/lib/warehouse/indexes';
+import { notHeld } from '@/lib/warehouse/lookups';
 import type { Dispatch, DispatchStatus, Rejection } from '@/lib/warehouse/records';
 import { attempt, refuse, type Outcome } from '@/lib/warehouse/refusal';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
@@ -49,12 +50,9 @@ export interface ShipmentFilter {
   status: DispatchStatus | null;
 }
 
-/**
- * Unconfirmed dispatches first, then the device's shipments with the `older` ones that the server found.
- * The device's copy of a shipment wins, since it has the changes that are not sent yet.
- */
+/** Unconfirmed dispatches first, then the device's shipments with the `older` ones that the server found. */
 export function listShipments(records: Holdings, older: Dispatch[], { search, status }: ShipmentFilter): Shipment[] {
-  const all = [...records.all('dispatches'), ...older.filter(({ id }) => !records.get('dispatches', id))];
+  const all = [...records.all('dispatches'), ...notHeld(records, 'dispatches', older)];
   const booked = matching('dispatches', all, search).filter((each) => !status || each.status === status);
   const unconfirmed = rejectedDispatches(status ? [] : records.find('openRejections', LISTED)).filter(({ edit }) => {
     const { number, order } = edit.note;
