@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, space, type Tone, tones } from '@/lib/theme';
+import { radii, space, tones } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 import { Text } from './text';
 

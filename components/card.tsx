@@ -4,7 +4,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors, pressedLook, radii, shadows, space, type Tone, tones } from '@/lib/theme';
+import { colors, pressedLook, radii, shadows, space, tones } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
+import { figure } from '@/lib/warehouse/wording';
 
 import { Badge, type BadgeProps } from './badge';
 import { Text } from './text';
@@ -32,7 +34,7 @@ type Props = {
 };
 
 export function Card(props: Props): ReactNode {
-  const { code, title, detail, location, figure, onPress, children, actions, corner } = props;
+  const { code, title, detail, location, figure: amount, onPress, children, actions, corner } = props;
   const badges = [props.badge ?? []].flat();
   const tone = tones[props.tone ?? badges[0]?.tone ?? 'info'];
   const Icon = props.icon ?? (onPress && !corner ? ChevronRight : undefined);
@@ -59,10 +61,10 @@ export function Card(props: Props): ReactNode {
             </View>
           )}
         </View>
-        {figure && (
+        {amount && (
           <View style={styles.figure}>
-            <Text variant="quantity">{figure.value.toLocaleString()}</Text>
-            {figure.caption ? <Text variant="small">{figure.caption}</Text> : null}
+            <Text variant="quantity">{typeof amount.value === 'number' ? figure(amount.value) : amount.value}</Text>
+            {amount.caption ? <Text variant="small">{amount.caption}</Text> : null}
           </View>
         )}
         {Icon && <Icon size={24} color={props.icon ? tone.ink : colors.navy} />}

@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
@@ -7,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { colors } from '@/lib/theme';
+import { dayInWords, localDay } from '@/lib/warehouse/days';
 
 import { Button, IconButton } from './button';
 import type { DateInputProps } from './date-input-props';
@@ -19,7 +19,7 @@ export function DateInput({ value, onChange, optional, ...field }: DateInputProp
 
   function choose(date: Date): void {
     setDraft(null);
-    onChange(format(date, 'yyyy-MM-dd'));
+    onChange(localDay(date));
   }
 
   function open(): void {
@@ -33,7 +33,7 @@ export function DateInput({ value, onChange, optional, ...field }: DateInputProp
       <FieldBox invalid={Boolean(field.error)}>
         <FieldOpener
           label={field.label}
-          shown={value ? format(parseISO(value), 'd MMM yyyy') : undefined}
+          shown={value ? dayInWords(value) : undefined}
           placeholder="Choose"
           icon={clearable ? undefined : Calendar}
           onPress={open}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, pressedLook, radii, sizes, space } from '@/lib/theme';
+import { figure } from '@/lib/warehouse/wording';
 
 import { Text } from './text';
 
@@ -24,7 +25,7 @@ export function FactRow({ label, value, code, onPress }: Props): ReactNode {
       <View style={styles.value}>
         {typeof shown === 'string' || typeof shown === 'number' ? (
           <Text variant={code || typeof shown === 'number' ? 'code' : 'strong'} style={styles.words}>
-            {shown.toLocaleString()}
+            {typeof shown === 'number' ? figure(shown) : shown}
           </Text>
         ) : (
           <View>{shown}</View>

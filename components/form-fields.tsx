@@ -4,7 +4,6 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { type ChoiceProps, Segmented, SwitchRow, type ToggleProps } from './choices';
 import { DateInput } from './date-input';
 import type { DateInputProps } from './date-input-props';
-import { PickerField, type PickerFieldProps } from './picker';
 import { ScanField } from './scan-field';
 import { NumberField, TextField, type TextFieldProps } from './text-field';
 
@@ -44,12 +43,6 @@ export function FormDate<V extends FieldValues, O>(props: Bound<V, O, DateInputP
   return (
     <DateInput {...rest} value={field.value || null} onChange={field.onChange} error={fieldState.error?.message} />
   );
-}
-
-export function FormPicker<V extends FieldValues, O>(props: Bound<V, O, PickerFieldProps>): ReactNode {
-  const { control, name, ...rest } = props;
-  const { field, fieldState } = useController({ control, name });
-  return <PickerField {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
 export function FormSegmented<V extends FieldValues, O>(props: Bound<V, O, ChoiceProps<string>>): ReactNode {

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, space } from '@/lib/theme';
+import { figure } from '@/lib/warehouse/wording';
 
 import { IconButton } from './button';
 import { SyncBadge } from './sync-badge';
@@ -53,7 +54,7 @@ export function Header({ title, back = '/', leading, action, count, sync }: Head
         {count !== undefined && (
           <View style={styles.count}>
             <Text variant="code" maxFontSizeMultiplier={1.3} style={styles.countText}>
-              {count.toLocaleString()}
+              {figure(count)}
             </Text>
           </View>
         )}

@@ -6,7 +6,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import { radii, space, type Tone, tones } from '@/lib/theme';
+import { radii, space, tones } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 import { Text } from './text';
 

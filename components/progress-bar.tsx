@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, type Tone, tones } from '@/lib/theme';
+import { colors, radii, tones } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 type Props = { label: string; value: number; max: number; tone?: Tone };
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 
-import { type Tone, tones, type } from '@/lib/theme';
+import { tones, type } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 type Props = TextProps & { variant?: keyof typeof type; tone?: Tone; center?: boolean };
 

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { radii, shadows, sizes, space, type Tone } from '@/lib/theme';
+import { radii, shadows, sizes, space } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 import { Notice } from './notice';
 

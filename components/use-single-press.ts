@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { messageOf, toast } from './toast';
 
 /** The second half of a double tap can land after a quick save has already finished. */
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /** Runs an async `action` once however often it is tapped, and shows its failure rather than losing it. */
 export function useSinglePress(action: () => unknown): { press: () => void; running: boolean } {

@@ -1,5 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
+import type { Tone } from '@/lib/warehouse/statuses';
+
 export const colors = {
   page: '#FFE4E8',
   homePage: '#FCEEF5',
@@ -25,8 +27,6 @@ export const colors = {
   scrim: 'rgba(20, 12, 36, 0.55)',
   onDarkTint: 'rgba(255, 255, 255, 0.14)',
 } as const;
-
-export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
 /** `ink` reads on `tint`, on white and on the page. `stripe` is for shapes only. */
 export const tones: Record<Tone, { ink: string; tint: string; stripe: string }> = {

@@ -13,17 +13,17 @@ import { SearchPill } from '@/components/search-pill';
 import { openScanned } from '@/components/stock/open-scanned';
 import { Text } from '@/components/text';
 import { useAppUpdate } from '@/lib/device/app-update';
-import { useRecords } from '@/lib/live/records';
-import { useUser } from '@/lib/live/session';
+import { useRecord, useRecords } from '@/lib/live/records';
+import { useIsAdmin } from '@/lib/live/session';
 import { colors, radii, shadows, space } from '@/lib/theme';
 import { ORGANISATION_ID } from '@/lib/warehouse/founding';
 
 export default function HomeScreen(): ReactNode {
-  const admin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const [menuOpen, setMenuOpen] = useState(false);
   const [query, setQuery] = useState('');
-  const organisation = useRecords((records) => records.get('organisations', ORGANISATION_ID)?.name, []);
-  const unstocked = useRecords((records) => admin && records.all('products').length === 0, [admin]);
+  const organisation = useRecord('organisations', ORGANISATION_ID)?.name;
+  const unstocked = useRecords((records) => isAdmin && records.all('products').length === 0, [isAdmin]);
   const update = useAppUpdate();
 
   function findStock(): void {
@@ -57,7 +57,7 @@ export default function HomeScreen(): ReactNode {
       ) : (
         <TaskRail />
       )}
-      <Tiles admin={admin} />
+      <Tiles admin={isAdmin} />
       <View style={styles.caption}>
         <Text variant="button" center numberOfLines={2} style={styles.captionText}>
           {organisation ?? 'Warehouse Stock'}

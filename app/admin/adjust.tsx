@@ -12,7 +12,7 @@ import { Screen } from '@/components/screen';
 import { LoadingState } from '@/components/states';
 import { Text } from '@/components/text';
 import { resolveOnServer, useFetched } from '@/lib/live/older-records';
-import { currentRecords, useHistoryComplete, useRecords } from '@/lib/live/records';
+import { currentRecords, useHistoryComplete, useRecord } from '@/lib/live/records';
 import { requireOnHand } from '@/lib/warehouse/actions/storing';
 import { isOnHand } from '@/lib/warehouse/indexes';
 import { refuseScan } from '@/lib/warehouse/queries/floor-words';
@@ -23,7 +23,7 @@ export default function AdjustScreen(): ReactNode {
   const [packId, setPackId] = useState(asked);
   const [summary, setSummary] = useState<string | null>(null);
   const { loading, offline } = useFetched('packs', packId);
-  const pack = useRecords((records) => records.get('packs', packId ?? ''), [packId]);
+  const pack = useRecord('packs', packId);
   const historyComplete = useHistoryComplete();
 
   async function takePack(code: string): Promise<void> {

@@ -7,11 +7,11 @@ import { FactRow, Facts } from '@/components/fact-row';
 import { MissingRecord } from '@/components/missing-record';
 import { openLabels } from '@/components/printing/open-labels';
 import { HoldingsScreen } from '@/components/stock/holdings-screen';
-import { useRecords } from '@/lib/live/records';
+import { useRecord, useRecords } from '@/lib/live/records';
 
 export default function BinScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const bin = useRecords((records) => records.get('bins', id), [id]);
+  const bin = useRecord('bins', id);
   const packs = useRecords((records) => records.count('packsByBin', id), [id]);
   if (!bin) return <MissingRecord title="Bin" back="/stock" />;
   return (

@@ -6,7 +6,7 @@ import { OrderWarning } from '@/components/attention/order-warning';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { CarrierStep } from '@/components/floor/carrier-step';
-import { isOnTheFloor, OrderGone } from '@/components/floor/order-gone';
+import { OrderGone } from '@/components/floor/order-gone';
 import { SplitLabelsButton } from '@/components/floor/pick-result';
 import { ShortRelease } from '@/components/floor/short-release';
 import { ExpectedPack, MISMATCH_LABELS, MismatchCard, type PackState } from '@/components/floor/verify-rows';
@@ -18,7 +18,8 @@ import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { useRemembered } from '@/lib/live/device-memory';
-import { currentRecords, useRecords } from '@/lib/live/records';
+import { currentRecords, useRecord, useRecords } from '@/lib/live/records';
+import { isOnTheFloor } from '@/lib/warehouse/queries/orders';
 import {
   type Mismatch,
   readVerifyScan,
@@ -51,7 +52,7 @@ function tallyOf({ mismatches, missing, scanned }: Verification): string {
 
 export default function VerifyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const order = useRecords((records) => records.get('salesOrders', id), [id]);
+  const order = useRecord('salesOrders', id);
   if (!isOnTheFloor(order)) return <OrderGone title="Dispatch" order={order} list="/dispatch" />;
   return <Verify key={id} order={order} />;
 }

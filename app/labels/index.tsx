@@ -10,7 +10,7 @@ import { Segmented } from '@/components/choices';
 import { ListScreen } from '@/components/list-screen';
 import { openLabels } from '@/components/printing/open-labels';
 import { Text } from '@/components/text';
-import { useRecords } from '@/lib/live/records';
+import { useRecord, useRecords } from '@/lib/live/records';
 import { sentBatches, waitingBatches, type Batch } from '@/lib/printing/labels/batches';
 import { MOST_LABELS } from '@/lib/printing/labels/lay-out';
 import { space } from '@/lib/theme';
@@ -46,10 +46,8 @@ function howMany(packs: Pack[]): string {
 }
 
 function PackRow({ pack }: { pack: Pack }): ReactNode {
-  const { product, bin } = useRecords(
-    (records) => ({ product: records.get('products', pack.productId), bin: records.get('bins', pack.binId ?? '') }),
-    [pack],
-  );
+  const product = useRecord('products', pack.productId);
+  const bin = useRecord('bins', pack.binId);
   return (
     <Card
       code={pack.barcode}

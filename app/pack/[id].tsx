@@ -14,15 +14,15 @@ import { openScanned } from '@/components/stock/open-scanned';
 import { PackFacts } from '@/components/stock/pack-facts';
 import { useHistory } from '@/components/stock/use-history';
 import { useFetched } from '@/lib/live/older-records';
-import { useRecords } from '@/lib/live/records';
-import { useUser } from '@/lib/live/session';
+import { useRecord } from '@/lib/live/records';
+import { useIsAdmin } from '@/lib/live/session';
 import { isOnHand } from '@/lib/warehouse/indexes';
 
 export default function PackScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const admin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const fetched = useFetched('packs', id);
-  const pack = useRecords((records) => records.get('packs', id), [id]);
+  const pack = useRecord('packs', id);
   const { warning, ...history } = useHistory(useMemo(() => ({ packId: id }), [id]));
   if (!pack) return <MissingRecord title="Pack" back="/stock" {...fetched} />;
   return (
@@ -40,7 +40,7 @@ export default function PackScreen(): ReactNode {
           {isOnHand(pack) && (
             <Button label="Reprint label" icon={Printer} onPress={() => openLabels({ packIds: [id] })} />
           )}
-          {admin && !pack.voided && (
+          {isAdmin && !pack.voided && (
             <Button
               kind="secondary"
               label={isOnHand(pack) ? 'Adjust quantity' : 'Bring back into stock'}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { OrderWarning } from '@/components/attention/order-warning';
 import { Button } from '@/components/button';
-import { isOnTheFloor, OrderGone } from '@/components/floor/order-gone';
+import { OrderGone } from '@/components/floor/order-gone';
 import { PickLine } from '@/components/floor/pick-line';
 import { PickResultNotice, SplitLabelsButton } from '@/components/floor/pick-result';
 import { QuantityStep } from '@/components/floor/quantity-step';
@@ -14,7 +14,8 @@ import { ListScreen } from '@/components/list-screen';
 import { Notice } from '@/components/notice';
 import { Scanner } from '@/components/scanner/scanner';
 import { SectionHeading } from '@/components/section-heading';
-import { useRecords } from '@/lib/live/records';
+import { useRecord, useRecords } from '@/lib/live/records';
+import { isOnTheFloor } from '@/lib/warehouse/queries/orders';
 import { linesInWorkOrder } from '@/lib/warehouse/queries/pick-task';
 import type { SalesOrder } from '@/lib/warehouse/records';
 import { remaining } from '@/lib/warehouse/rules/picking';
@@ -22,7 +23,7 @@ import { counted, figure } from '@/lib/warehouse/wording';
 
 export default function PickTaskScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const order = useRecords((records) => records.get('salesOrders', id), [id]);
+  const order = useRecord('salesOrders', id);
   return isOnTheFloor(order) ? (
     <PickTask key={id} order={order} />
   ) : (

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { MissingRecord } from '@/components/missing-record';
 import { ReceiptPacks } from '@/components/receiving/receipt-packs';
 import { useFetched } from '@/lib/live/older-records';
-import { useRecords } from '@/lib/live/records';
+import { useRecord } from '@/lib/live/records';
 
 export default function ReceiptDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const fetched = useFetched('receipts', id);
-  const receipt = useRecords((records) => records.get('receipts', id), [id]);
+  const receipt = useRecord('receipts', id);
   if (!receipt)
     return (
       <MissingRecord

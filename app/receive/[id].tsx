@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { MissingRecord } from '@/components/missing-record';
 import { OrderReceiver } from '@/components/receiving/order-receiver';
 import { useFetched } from '@/lib/live/older-records';
-import { useRecords } from '@/lib/live/records';
+import { useRecord } from '@/lib/live/records';
 
 export default function PurchaseOrderToReceive(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const fetched = useFetched('purchaseOrders', id);
-  const order = useRecords((records) => records.get('purchaseOrders', id), [id]);
+  const order = useRecord('purchaseOrders', id);
   if (!order)
     return (
       <MissingRecord

@@ -16,7 +16,7 @@ import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { EmptyState, type EmptyStateProps } from '@/components/states';
 import { useOlder } from '@/lib/live/older-records';
 import { currentRecords, useRecords } from '@/lib/live/records';
-import { useUser } from '@/lib/live/session';
+import { useIsAdmin } from '@/lib/live/session';
 import { LIMITS } from '@/lib/warehouse/limits';
 import {
   finishedOrders,
@@ -34,7 +34,7 @@ const LISTS = [
 ];
 
 export default function PurchaseOrdersToReceive(): ReactNode {
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const [typed, setTyped] = useState('');
   const [closed, setClosed] = useState(false);
   const [scanned, setScanned] = useState<Extract<Scanned, { kind: 'product' }> | null>(null);

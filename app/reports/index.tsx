@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/card';
 import { Screen } from '@/components/screen';
-import { useUser } from '@/lib/live/session';
+import { useIsAdmin } from '@/lib/live/session';
 
 export default function ReportsScreen(): ReactNode {
-  const admin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <Screen title="Reports">
       <Card
@@ -26,7 +26,7 @@ export default function ReportsScreen(): ReactNode {
       />
       <Card
         title="Picking efficiency"
-        detail={admin ? 'Lines per hour and error rate, by user' : 'Your lines per hour and error rate'}
+        detail={isAdmin ? 'Lines per hour and error rate, by user' : 'Your lines per hour and error rate'}
         icon={Gauge}
         onPress={() => router.push('/reports/picking')}
       />

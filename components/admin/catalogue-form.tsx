@@ -10,7 +10,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
 import { useLeaveGuard } from '@/components/use-leave-guard';
-import { useRecords } from '@/lib/live/records';
+import { useRecord } from '@/lib/live/records';
 import { createRecord, updateRecord } from '@/lib/warehouse/actions/records';
 import type { Fields } from '@/lib/warehouse/fields';
 import { NOUNS } from '@/lib/warehouse/lookups';
@@ -33,7 +33,7 @@ type Props<T extends CatalogueTable, Typed extends FieldValues> = {
 export function CatalogueForm<T extends CatalogueTable, Typed extends FieldValues>(props: Props<T, Typed>): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { table } = props;
-  const record = useRecords((records) => records.get(table, id), [table, id]);
+  const record = useRecord(table, id);
   return record || id === NEW ? (
     <Form key={id} {...props} record={record} />
   ) : (

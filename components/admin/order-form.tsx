@@ -16,17 +16,17 @@ import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useFetched } from '@/lib/live/older-records';
-import { currentRecords, useRecords } from '@/lib/live/records';
+import { currentRecords, useRecord } from '@/lib/live/records';
 import type { LineFields } from '@/lib/warehouse/actions/orders';
 import type { Action } from '@/lib/warehouse/actions/scene';
 import type { Fields } from '@/lib/warehouse/fields';
 import { nextOrderNumber } from '@/lib/warehouse/queries/order-numbers';
+import { isLocked, type LineOf, linesOf, type OrderTable } from '@/lib/warehouse/queries/orders';
 import type { Tables } from '@/lib/warehouse/records';
 import { counted } from '@/lib/warehouse/wording';
 
 import { LISTS, missingFrom, NEW } from './lists';
 import { OrderStanding } from './order-standing';
-import { isLocked, type LineOf, linesOf, type OrderTable } from './orders';
 import { useAdminForm } from './use-admin-form';
 import { FEW_LINES, useOrderLines } from './use-order-lines';
 
@@ -48,7 +48,7 @@ export function OrderForm<T extends OrderTable, Typed extends FieldValues>(props
   const { id } = useLocalSearchParams<{ id: string }>();
   const { table } = props;
   const fetched = useFetched(table, id === NEW ? null : id);
-  const order = useRecords((records) => records.get(table, id), [table, id]);
+  const order = useRecord(table, id);
   // A form stays when its order is deleted under it, so that it can leave in its own time.
   const [opened, setOpened] = useState(NEW);
   if (order && opened !== id) setOpened(id);

@@ -5,13 +5,14 @@ import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { useOlder } from '@/lib/live/older-records';
 import { currentRecords, useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
+import { LIMITS } from '@/lib/warehouse/limits';
 import { notHeld } from '@/lib/warehouse/lookups';
-import { sortedBy } from '@/lib/warehouse/ordering';
+import { byOrderAge } from '@/lib/warehouse/ordering';
+import { badgesOf, linesOf, type Order, type OrderTable, partyOf } from '@/lib/warehouse/queries/orders';
 import { isLive } from '@/lib/warehouse/retention';
 import { counted } from '@/lib/warehouse/wording';
 
 import { LISTS } from './lists';
-import { badgesOf, linesOf, type Order, type OrderTable, partyOf } from './orders';
 import { type CardFace, RecordList } from './record-list';
 
 const VIEWS = [
@@ -23,7 +24,7 @@ const VIEWS = [
 export function OrderList({ table }: { table: OrderTable }): ReactNode {
   const [search, setSearch] = useState('');
   const [showAll, setShowAll] = useState(false);
-  const q = useDeferredValue(search.trim().slice(0, 200));
+  const q = useDeferredValue(search.trim().slice(0, LIMITS.name));
   const all = showAll || q !== '';
   const older = useOlder(table, { q }, all);
   const olderRows = older.rows;
@@ -31,7 +32,7 @@ export function OrderList({ table }: { table: OrderTable }): ReactNode {
     (records) => {
       const held: Order[] = records.all(table).filter((order) => all || isLive(table, order));
       const dropped = notHeld(records, table, olderRows);
-      return sortedBy([...held, ...dropped], ({ createdAt, number }) => createdAt + number).reverse();
+      return [...held, ...dropped].sort(byOrderAge).reverse();
     },
     [table, all, olderRows],
   );

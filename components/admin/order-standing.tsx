@@ -17,11 +17,10 @@ import { cancelPurchaseOrder, cancelSalesOrder, resumePicking } from '@/lib/ware
 import { deleteRecord } from '@/lib/warehouse/actions/records';
 import { dayInWords } from '@/lib/warehouse/days';
 import { userNameOf } from '@/lib/warehouse/lookups';
+import { badgesOf, canCancel, type Order } from '@/lib/warehouse/queries/orders';
 import type { SalesOrder } from '@/lib/warehouse/records';
 import { deletionObstacle } from '@/lib/warehouse/rules/editing-orders';
 import { counted } from '@/lib/warehouse/wording';
-
-import { badgesOf, isLocked, type Order } from './orders';
 
 function putBackAdvice({ packCount }: SalesOrder): string {
   return packCount > 0 ? `${counted(packCount, 'picked pack')} must be scanned back into a bin, in Put-away.` : '';
@@ -54,7 +53,6 @@ export function OrderStanding({ order, onDeleted }: { order: Order; onDeleted: (
   );
   const isPurchase = 'supplier' in order;
   const dispatchId = isPurchase ? null : order.dispatchId;
-  const mayCancel = !isLocked(order) && order.status !== 'closed';
 
   async function remove(): Promise<void> {
     const question = { title: `Delete ${order.number}?`, message: 'This cannot be undone.', confirmLabel: 'Delete' };
@@ -82,7 +80,9 @@ export function OrderStanding({ order, onDeleted }: { order: Order; onDeleted: (
         onPress={() => router.navigate(shipmentHref(dispatchId))}
       />
     ),
-    mayCancel && <Button key="cancel" compact kind="danger" label="Cancel order" onPress={() => cancel(order)} />,
+    canCancel(order) && (
+      <Button key="cancel" compact kind="danger" label="Cancel order" onPress={() => cancel(order)} />
+    ),
     isDraft && <Button key="delete" compact kind="danger" label="Delete draft" onPress={remove} />,
   ].filter(Boolean);
 

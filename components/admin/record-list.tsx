@@ -7,7 +7,7 @@ import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { currentRecords } from '@/lib/live/records';
 import { NOUNS } from '@/lib/warehouse/lookups';
 import type { Tables } from '@/lib/warehouse/records';
-import { describeScanned, resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { resolveBarcode, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
 import { matching } from '@/lib/warehouse/search';
 
 import { type AdminTable, LISTS, NEW } from './lists';
@@ -29,7 +29,7 @@ function recordOfCode(table: AdminTable, code: string): { id: string } | Verdict
   const found =
     'product' in scanned ? scanned.product : 'bin' in scanned ? scanned.bin : 'order' in scanned ? scanned.order : null;
   if (found && currentRecords().get(table, found.id)) return found;
-  return { ok: false, message: `That is ${describeScanned(scanned)}. Scan a ${NOUNS[table]}.` };
+  return { ok: false, message: wrongCodeMessage(scanned, `Scan a ${NOUNS[table]}.`) };
 }
 
 /** A searchable list whose rows open their form. */

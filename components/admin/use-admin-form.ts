@@ -1,13 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import {
-  type Control,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  useForm,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { signalRefusal } from '@/lib/device/haptics';
@@ -20,12 +13,6 @@ import type { Outcome } from '@/lib/warehouse/refusal';
 export function typed<T>(schema: z.ZodType<T, number>): z.ZodType<T, string> {
   return z.string().transform(typedNumber).pipe(schema);
 }
-
-export type FormControl<Schema extends z.ZodType<unknown, FieldValues>> = Control<
-  z.input<Schema>,
-  unknown,
-  z.output<Schema>
->;
 
 interface AdminForm<Typed extends FieldValues, Checked> extends UseFormReturn<Typed, unknown, Checked> {
   /** Why the last save failed, where no field is at fault. */

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { Card } from '@/components/card';
 import { PickerSheet } from '@/components/picker';
@@ -7,7 +6,7 @@ import { HandheldScans } from '@/components/scanner/handheld-scans';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { productIdOfCode, productOptions } from '@/components/stock/record-pickers';
 import { toast } from '@/components/toast';
-import { currentRecords, useRecords } from '@/lib/live/records';
+import { currentRecords, useRecord, useRecords } from '@/lib/live/records';
 import type { LineFields } from '@/lib/warehouse/actions/orders';
 import type { Holdings } from '@/lib/warehouse/indexes';
 import type { Product } from '@/lib/warehouse/records';
@@ -19,9 +18,6 @@ import { LineSheet } from './line-sheet';
 /** Past this, the lines get a search. */
 export const FEW_LINES = 5;
 
-/** iOS shows no sheet while another is fading out, and in a browser the closing one takes the focus back. */
-const SHEET_GAP_MS = Platform.OS === 'ios' ? 400 : 0;
-
 function doneOn(records: Holdings, { id = '' }: Partial<LineFields> = {}): { qty: number; words: string } {
   const received = records.get('poLines', id)?.qtyReceived;
   const qty = received ?? records.get('soLines', id)?.qtyPicked ?? 0;
@@ -29,7 +25,7 @@ function doneOn(records: Holdings, { id = '' }: Partial<LineFields> = {}): { qty
 }
 
 function LineCard({ line, onPress }: { line: LineFields; onPress?: () => void }): ReactNode {
-  const product = useRecords((records) => records.get('products', line.productId), [line.productId]);
+  const product = useRecord('products', line.productId);
   const done = useRecords((records) => doneOn(records, line), [line]);
   return (
     <Card
@@ -126,7 +122,8 @@ export function useOrderLines(initial: LineFields[], locked: boolean): OrderLine
         <HandheldScans onScan={onScan} />
         {choosing && (
           <ProductSheet
-            onPick={(id) => setTimeout(() => openProduct(id), SHEET_GAP_MS)}
+            // In a browser the closing sheet takes the focus back, so the next one waits for it.
+            onPick={(id) => setTimeout(() => openProduct(id))}
             onClose={() => setChoosing(false)}
           />
         )}

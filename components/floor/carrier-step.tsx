@@ -17,7 +17,7 @@ import { currentRecords, perform } from '@/lib/live/records';
 import { dispatchOrder } from '@/lib/warehouse/actions/dispatching';
 import type { Pack } from '@/lib/warehouse/records';
 import type { Refusal } from '@/lib/warehouse/refusal';
-import { describeScanned, resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { resolveBarcode, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
 
 const BLANK = { carrier: '', trackingRef: '', remark: '' };
 
@@ -39,7 +39,7 @@ export function CarrierStep({ soId, scanned, visible, onClose, onDispatched }: P
 
   function scanTrackingRef(code: string): Verdict {
     const own = resolveBarcode(currentRecords(), code);
-    if (own.kind === 'pack') return { ok: false, message: `That is ${describeScanned(own)}. Close this to verify it.` };
+    if (own.kind === 'pack') return { ok: false, message: wrongCodeMessage(own, 'Close this to verify it.') };
     change({ trackingRef: code });
     return { ok: true };
   }

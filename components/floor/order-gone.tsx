@@ -11,12 +11,6 @@ import { EmptyState, type EmptyStateProps } from '@/components/states';
 import type { SalesOrder } from '@/lib/warehouse/records';
 import { counted } from '@/lib/warehouse/wording';
 
-export function isOnTheFloor(
-  order: SalesOrder | undefined,
-): order is SalesOrder & { status: 'open' | 'picking' | 'picked' } {
-  return order !== undefined && order.status !== 'cancelled' && order.status !== 'dispatched';
-}
-
 function stateOf(order: SalesOrder | undefined, list: Href): EmptyStateProps {
   const toList = { label: 'Other orders', onPress: () => router.dismissTo(list) };
   if (!order) {

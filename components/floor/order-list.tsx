@@ -10,9 +10,10 @@ import { useSinglePress } from '@/components/use-single-press';
 import { currentRecords, useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
 import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
+import { NEEDS_ATTENTION, needsAttention } from '@/lib/warehouse/queries/orders';
 import { salesOrdersWith } from '@/lib/warehouse/queries/pick-task';
 import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
-import { describeScanned, resolveBarcode } from '@/lib/warehouse/resolve-barcode';
+import { resolveBarcode, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
 import { remaining } from '@/lib/warehouse/rules/picking';
 import { matching } from '@/lib/warehouse/search';
 import { SALES_ORDER_STATUSES } from '@/lib/warehouse/statuses';
@@ -32,8 +33,7 @@ export function OrderList({ title, statuses, empty, onOpen }: Props): ReactNode 
     const scanned = resolveBarcode(records, code);
     const picked = scanned.kind === 'pack' ? orderPickedFor(records, scanned.pack) : undefined;
     const order = scanned.kind === 'salesOrder' ? scanned.order : picked;
-    if (!order)
-      return { ok: false, message: `That is ${describeScanned(scanned)}. Scan an order number or a picked pack.` };
+    if (!order) return { ok: false, message: wrongCodeMessage(scanned, 'Scan an order number or a picked pack.') };
     if (!statuses.includes(order.status))
       return {
         ok: false,
@@ -63,12 +63,12 @@ export function OrderList({ title, statuses, empty, onOpen }: Props): ReactNode 
 
 const OrderCard = memo(function OrderCard({ order, onOpen }: { order: SalesOrder; onOpen: Open }): ReactNode {
   const lines = useRecords((records) => records.find('soLinesByOrder', order.id), [order.id]);
-  const rejected = useRecords((records) => records.count('openRejectionsByOrder', order.id) > 0, [order.id]);
+  const rejected = useRecords((records) => needsAttention(records, order.id), [order.id]);
   const { press } = useSinglePress(() => onOpen(order));
   const done = lines.filter((line) => remaining(line) === 0).length;
   const badges: BadgeProps[] = [SALES_ORDER_STATUSES[order.status]];
   if (order.releasedShortReason !== null) badges.push({ label: 'Released short', tone: 'warning' });
-  if (rejected) badges.push({ label: 'Needs attention', tone: 'danger' });
+  if (rejected) badges.push(NEEDS_ATTENTION);
   const size =
     order.status === 'picked'
       ? counted(order.packCount, 'pack')

@@ -10,7 +10,7 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { lotBadges } from '@/components/stock/pack-card';
 import { Text } from '@/components/text';
-import { useRecords } from '@/lib/live/records';
+import { useRecord, useRecords } from '@/lib/live/records';
 import { colors, radii, space } from '@/lib/theme';
 import { type PickSource, stockToPick } from '@/lib/warehouse/queries/pick-task';
 import type { SOLine } from '@/lib/warehouse/records';
@@ -24,7 +24,7 @@ const TOTE_PACKS_NAMED = 4;
 type Props = { line: SOLine; binId: string | null; picking: boolean };
 
 export const PickLine = memo(function PickLine({ line, binId, picking }: Props): ReactNode {
-  const product = useRecords((records) => records.get('products', line.productId), [line.productId]);
+  const product = useRecord('products', line.productId);
   const inTote = useRecords(
     (records) => records.find('packsBySoLine', line.id).filter(({ status }) => status === 'picked'),
     [line.id],

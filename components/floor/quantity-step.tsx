@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { PackCard } from '@/components/stock/pack-card';
 import { NumberField } from '@/components/text-field';
 import { useSinglePress } from '@/components/use-single-press';
-import { useRecords } from '@/lib/live/records';
+import { useRecord } from '@/lib/live/records';
 import { dayInWords, isExpired, localDay } from '@/lib/warehouse/days';
 import { typedNumber } from '@/lib/warehouse/fields';
 import { remaining } from '@/lib/warehouse/rules/picking';
@@ -19,8 +19,8 @@ import type { PickSteps, Taking } from './use-pick';
 /** Asks how much of the scanned pack goes into the tote. */
 export function QuantityStep({ taking, steps }: { taking: Taking; steps: PickSteps }): ReactNode {
   const { pack, lineId, typed, error } = taking;
-  const line = useRecords((records) => records.get('soLines', lineId), [lineId]);
-  const unit = useRecords((records) => records.get('products', pack.productId)?.unit, [pack.productId]);
+  const line = useRecord('soLines', lineId);
+  const unit = useRecord('products', pack.productId)?.unit;
   const take = useSinglePress(steps.take);
   const needed = line ? remaining(line) : 0;
   const qty = typedNumber(typed);

@@ -5,14 +5,15 @@ import { askReason } from '@/components/confirm';
 import { Notice } from '@/components/notice';
 import { performAndToast } from '@/components/outcomes';
 import { useRecords } from '@/lib/live/records';
-import { useUser } from '@/lib/live/session';
+import { useIsAdmin } from '@/lib/live/session';
 import { orderTheRest, releaseShort, resumePicking } from '@/lib/warehouse/actions/orders';
+import { canReleaseShort } from '@/lib/warehouse/queries/orders';
 import type { SalesOrder } from '@/lib/warehouse/records';
 import { restOrderOf } from '@/lib/warehouse/rules/sales-orders';
 
 /** Says that an order was released short. An admin can release it, order the rest, or take the release back. */
 export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const rest = useRecords((records) => restOrderOf(records, order), [order]);
 
   async function release(): Promise<void> {
@@ -25,8 +26,9 @@ export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
   }
 
   if (order.releasedShortReason === null) {
-    const mayRelease = isAdmin && order.status === 'picking' && order.packCount > 0;
-    return mayRelease && <Button compact kind="secondary" label="Release short" onPress={release} />;
+    return (
+      isAdmin && canReleaseShort(order) && <Button compact kind="secondary" label="Release short" onPress={release} />
+    );
   }
   if (order.status === 'cancelled') return null;
   return (

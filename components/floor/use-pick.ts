@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { signalAccepted, signalRefusal } from '@/lib/device/haptics';
 import { useRemembered } from '@/lib/live/device-memory';
-import { currentRecords, perform, useRecords } from '@/lib/live/records';
+import { currentRecords, perform, useRecord } from '@/lib/live/records';
 import { countScanError, type Picked, pickPack, suggestedQuantity } from '@/lib/warehouse/actions/picking';
 import { typedNumber } from '@/lib/warehouse/fields';
 import { goodsOf } from '@/lib/warehouse/queries/floor-words';
@@ -49,14 +49,13 @@ export type PickSteps = {
   type: (typed: string) => void;
   take: () => Promise<void>;
   cancel: () => void;
-  dismissResult: () => void;
 };
 
 /** A picker's steps through one order: bin, pack, quantity. A picker stands in one place, so one is remembered. */
 export function usePick(soId: string): PickSteps {
   const [remembered, remember] = useRemembered('work/pick', placeSchema, NOWHERE);
   const place = remembered.soId === soId ? remembered : NOWHERE;
-  const bin = useRecords((records) => (place.binId ? records.get('bins', place.binId) : undefined), [place.binId]);
+  const bin = useRecord('bins', place.binId);
   const [taking, setTaking] = useState(() => resume(place));
   const [result, setResult] = useState<PickResult | null>(null);
   const oneMoreScan = Math.min(place.scans + 1, MOST_SCANS_CARRIED);
@@ -136,6 +135,5 @@ export function usePick(soId: string): PickSteps {
     take,
     cancel,
     type: (typed) => setTaking((current) => current && { ...current, typed, error: undefined }),
-    dismissResult: () => setResult(null),
   };
 }

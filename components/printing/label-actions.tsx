@@ -8,6 +8,7 @@ import { MOST_LABELS } from '@/lib/printing/labels/lay-out';
 import { stockOf } from '@/lib/printing/labels/settings';
 import { counted, figure } from '@/lib/warehouse/wording';
 import type { LabelJob, LabelOutput } from './use-label-output';
+import { jobButtonState, type JobKind } from './use-print-job';
 import { ZplSheet } from './zpl-sheet';
 
 /** Print, Share PDF and Share ZPL, with what went wrong above them. */
@@ -15,14 +16,16 @@ export function LabelActions({ job, output }: { job: LabelJob; output: LabelOutp
   const [askingZpl, setAskingZpl] = useState(false);
   const count = job.labels.length * (job.copies ?? 1);
   const tooMany = count > MOST_LABELS;
-  const { running } = output;
-  const state = (kind: typeof running): { busy: boolean; disabled: boolean } => ({
-    busy: running === kind,
-    disabled: count === 0 || tooMany || (running !== undefined && running !== kind),
+  const state = (kind: JobKind): { busy: boolean; disabled: boolean } => ({
+    ...jobButtonState(kind, output.running),
+    ...((count === 0 || tooMany) && { disabled: true }),
   });
 
-  // The sheet closes last, because iOS cannot present its share sheet while one of the app's own is closing.
-  const thenClose = (sharing: Promise<void>): Promise<void> => sharing.then(() => setAskingZpl(false));
+  /** On iOS the sheet would cover the system's share sheet. */
+  function closeThen(share: () => Promise<void>): Promise<void> {
+    setAskingZpl(false);
+    return share();
+  }
 
   return (
     <>
@@ -66,8 +69,8 @@ export function LabelActions({ job, output }: { job: LabelJob; output: LabelOutp
         <ZplSheet
           labels={job.labels}
           settings={job.settings}
-          onShareZpl={(dpi) => thenClose(output.shareZpl(dpi))}
-          onSharePdf={() => thenClose(output.sharePdf())}
+          onShareZpl={(dpi) => closeThen(() => output.shareZpl(dpi))}
+          onSharePdf={() => closeThen(output.sharePdf)}
           onClose={() => setAskingZpl(false)}
         />
       )}

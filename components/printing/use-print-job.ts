@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { letScreenDraw } from '@/lib/device/let-screen-draw';
 import type { OnProgress } from '@/lib/printing/page';
 
 export type JobKind = 'print' | 'pdf' | 'zpl';
@@ -27,7 +28,7 @@ export function usePrintJob(): PrintJob {
     setState({ running: kind });
     try {
       // Lets the button show that it is busy before a long layout holds the thread.
-      await new Promise((resolve) => setTimeout(resolve));
+      await letScreenDraw();
       await work((done, count) => setState({ running: kind, progress: `Page ${done} of ${count}` }));
       setState({});
     } catch (error) {
@@ -38,4 +39,9 @@ export function usePrintJob(): PrintJob {
   }, []);
 
   return { ...state, run };
+}
+
+/** The running job's button is busy, and the others wait for it. */
+export function jobButtonState(kind: JobKind, running: JobKind | undefined): { busy: boolean; disabled: boolean } {
+  return { busy: running === kind, disabled: running !== undefined && running !== kind };
 }

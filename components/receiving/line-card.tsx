@@ -4,11 +4,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { BadgeProps } from '@/components/badge';
 import { Card } from '@/components/card';
-import { colors, pressedLook, radii, sizes, type Tone } from '@/lib/theme';
+import { colors, pressedLook, radii, sizes } from '@/lib/theme';
 import type { ChosenLine } from '@/lib/warehouse/delivery';
 import type { OrderLine } from '@/lib/warehouse/queries/purchase-orders';
 import type { POLine } from '@/lib/warehouse/records';
 import { outstanding } from '@/lib/warehouse/rules/receiving';
+import type { Tone } from '@/lib/warehouse/statuses';
 import { figure } from '@/lib/warehouse/wording';
 
 import { chosenBadges } from './badges';

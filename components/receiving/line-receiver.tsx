@@ -25,7 +25,7 @@ import { LineFields } from './line-fields';
 import { LinePreview } from './line-preview';
 import { OverReceiptRemedies, StoppedOrderNotice } from './order-controls';
 import { ReceiveButton } from './receive-button';
-import { refuseScan } from './scans';
+import { refusedAtDock } from './scans';
 import { newReceiptId, useDelivery } from './use-delivery';
 import { useLineForm } from './use-line-form';
 import { useReceive } from './use-receive';
@@ -80,7 +80,7 @@ export function LineReceiver({ order, ticked, ...item }: Props): ReactNode {
   function onScan(code: string): Verdict {
     const scanned = resolveBarcode(currentRecords(), code);
     if (scanned.kind !== 'product' || scanned.product.id !== product.id)
-      return refuseScan(scanned, `This line is for ${product.sku}.`);
+      return refusedAtDock(scanned, `This line is for ${product.sku}.`);
     if (!scanned.carton)
       return { ok: true, tone: 'info', message: `That is ${product.sku}. Its code gives no pack size or lot.` };
     const filled = withCarton(form.getValues(), scanned.carton, outstanding(line)).rows;

@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
+import { NEEDS_ATTENTION, needsAttention } from '@/lib/warehouse/queries/orders';
 import { progressOf } from '@/lib/warehouse/queries/purchase-orders';
 import type { PurchaseOrder } from '@/lib/warehouse/records';
 import { PURCHASE_ORDER_STATUSES } from '@/lib/warehouse/statuses';
@@ -20,7 +21,7 @@ export function OrderCard({ order, onPress, ...controls }: Props): ReactNode {
     (records) => progressOf(records.find('poLinesByOrder', order.id)),
     [order.id],
   );
-  const rejected = useRecords((records) => records.count('openRejectionsByOrder', order.id) > 0, [order.id]);
+  const rejected = useRecords((records) => needsAttention(records, order.id), [order.id]);
   const { draft } = useDelivery(order.id);
 
   const badges: BadgeProps[] = [
@@ -31,7 +32,7 @@ export function OrderCard({ order, onPress, ...controls }: Props): ReactNode {
   if (order.allowOverReceipt) badges.push({ label: 'Over-receipt allowed', tone: 'neutral' });
   // On its own screen the order says both at length.
   if (onPress && draft) badges.push({ label: 'Delivery started', tone: 'info' });
-  if (onPress && rejected) badges.push({ label: 'Needs attention', tone: 'danger' });
+  if (onPress && rejected) badges.push(NEEDS_ATTENTION);
 
   const units = `${figure(received)} of ${counted(ordered, 'unit')}`;
   return (

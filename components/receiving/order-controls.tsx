@@ -10,7 +10,7 @@ import { performAndToast } from '@/components/outcomes';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { signalRefusal } from '@/lib/device/haptics';
-import { useUser } from '@/lib/live/session';
+import { useIsAdmin } from '@/lib/live/session';
 import { colors } from '@/lib/theme';
 import { closeShort, reopenPurchaseOrder } from '@/lib/warehouse/actions/orders';
 import { updateRecord } from '@/lib/warehouse/actions/records';
@@ -37,7 +37,7 @@ function editOrder(order: PurchaseOrder): void {
 
 /** An admin's two answers to more goods than were ordered. Staff see nothing. */
 export function OverReceiptRemedies({ order }: Props): ReactNode {
-  if (useUser().role !== 'admin') return null;
+  if (!useIsAdmin()) return null;
   return (
     <>
       {!order.allowOverReceipt && (
@@ -50,7 +50,7 @@ export function OverReceiptRemedies({ order }: Props): ReactNode {
 
 /** Says why an order that was closed short or cancelled takes no deliveries, and lets an admin reopen it. */
 export function StoppedOrderNotice({ order }: Props): ReactNode {
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   if (takesDeliveries(order)) return null;
   const why = order.closedShortReason === null ? [] : [`Reason: ${order.closedShortReason}`];
   return (

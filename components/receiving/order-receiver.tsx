@@ -11,7 +11,7 @@ import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { SearchPill } from '@/components/search-pill';
 import { EmptyState } from '@/components/states';
 import { currentRecords, useRecords } from '@/lib/live/records';
-import { useUser } from '@/lib/live/session';
+import { useIsAdmin } from '@/lib/live/session';
 import { isWholeLine, packsIn, wholeLine } from '@/lib/warehouse/delivery';
 import {
   lineForProduct,
@@ -36,7 +36,7 @@ import { useDelivery } from './use-delivery';
 
 /** An order at the dock: its lines to choose from, and the receipts so far. */
 export function OrderReceiver({ order }: { order: PurchaseOrder }): ReactNode {
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const lines = useRecords((records) => orderLines(records, order.id), [order.id]);
   const receipts = useRecords((records) => receiptsOf(records, order.id), [order.id]);
   const delivery = useDelivery(order.id);

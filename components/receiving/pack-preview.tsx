@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
-import { colors, space, type Tone, tones } from '@/lib/theme';
+import { colors, space, tones } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 type Props = { headline: string; detail?: string; tone?: Tone };
 

@@ -15,8 +15,8 @@ import { HandheldScans } from '@/components/scanner/handheld-scans';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
 import { SectionHeading } from '@/components/section-heading';
 import { PackCard } from '@/components/stock/pack-card';
-import { currentRecords, useRecords } from '@/lib/live/records';
-import { useUser } from '@/lib/live/session';
+import { currentRecords, useRecord, useRecords } from '@/lib/live/records';
+import { useIsAdmin } from '@/lib/live/session';
 import { timeInWords } from '@/lib/warehouse/days';
 import { skuOf, userNameOf } from '@/lib/warehouse/lookups';
 import { hasLabels, packsOfReceipt, totalsOf } from '@/lib/warehouse/queries/receipts';
@@ -26,16 +26,13 @@ import { undoObstacle } from '@/lib/warehouse/rules/receiving';
 import { counted, figure } from '@/lib/warehouse/wording';
 
 import { receiptBadges } from './badges';
-import { refuseScan } from './scans';
+import { refusedAtDock } from './scans';
 import { useUndo } from './use-undo';
 
 type Item = { key: string } & ({ heading: string } | { line: ReceiptLine } | { pack: Pack });
 
 function ReceiptFacts({ receipt }: { receipt: Receipt }): ReactNode {
-  const order = useRecords(
-    (records) => (receipt.poId ? records.get('purchaseOrders', receipt.poId) : undefined),
-    [receipt.poId],
-  );
+  const order = useRecord('purchaseOrders', receipt.poId);
   const who = useRecords((records) => userNameOf(records, receipt.userId), [receipt.userId]);
   return (
     <Facts>
@@ -54,7 +51,7 @@ function ReceiptFacts({ receipt }: { receipt: Receipt }): ReactNode {
 }
 
 function ReceivedLine({ line }: { line: ReceiptLine }): ReactNode {
-  const product = useRecords((records) => records.get('products', line.productId), [line.productId]);
+  const product = useRecord('products', line.productId);
   return (
     <Card
       code={product?.sku}
@@ -68,7 +65,7 @@ function ReceivedLine({ line }: { line: ReceiptLine }): ReactNode {
 
 /** A receipt: who, when, what and which packs. An admin undoes it here. */
 export function ReceiptPacks({ receipt }: { receipt: Receipt }): ReactNode {
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const packs = useRecords((records) => packsOfReceipt(records, receipt), [receipt]);
   const { undoable, ticked, setTicked, tick, undo, problem } = useUndo(packs);
   const missing = totalsOf(receipt).packs - packs.length;
@@ -89,7 +86,7 @@ export function ReceiptPacks({ receipt }: { receipt: Receipt }): ReactNode {
       scanned.pack.parentPackId ||
       scanned.pack.voided
     )
-      return refuseScan(scanned, 'Scan a pack of this receipt.');
+      return refusedAtDock(scanned, 'Scan a pack of this receipt.');
     const obstacle = choosing && undoObstacle(scanned.pack);
     if (obstacle) return { ok: false, message: obstacle };
     if (choosing) tick(scanned.pack.id, true);

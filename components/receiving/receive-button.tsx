@@ -3,8 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/button';
-
-const SECOND_TAP_MS = 350;
+import { DOUBLE_TAP_MS } from '@/components/use-single-press';
 
 type Props = Pick<ButtonProps, 'onPress' | 'disabled' | 'busy'> & { makesPacks: boolean };
 
@@ -12,7 +11,7 @@ type Props = Pick<ButtonProps, 'onPress' | 'disabled' | 'busy'> & { makesPacks: 
 export function ReceiveButton({ makesPacks, ...button }: Props): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setReady(true), SECOND_TAP_MS);
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
   const face = makesPacks ? { label: 'Receive and print', icon: Printer } : { label: 'Record damage' };

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
+import { letScreenDraw } from '@/lib/device/let-screen-draw';
 import { shareFile } from '@/lib/device/share';
 import { ServerError } from '@/lib/live/server-calls';
 import { localDay } from '@/lib/warehouse/days';
@@ -32,7 +33,7 @@ export function ExportButton<Row>({ name, columns, read }: Props<Row>): ReactNod
           const part = sources.slice(start, start + PART);
           parts.push(csvLines(columns, part.map(toRow)));
           setWritten((rows += part.length));
-          await new Promise((resolve) => setTimeout(resolve));
+          await letScreenDraw();
         }
       });
     } catch (error) {

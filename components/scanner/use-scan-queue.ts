@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { messageOf } from '@/components/toast';
 import { signalAccepted, signalRefusal } from '@/lib/device/haptics';
-import type { Tone } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 
 /** What became of a scan. A refused Outcome will do as it is. */
 export type Verdict =

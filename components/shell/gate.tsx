@@ -8,6 +8,7 @@ import { Screen } from '@/components/screen';
 import { EmptyState, LoadingState } from '@/components/states';
 import { startApp, useSession } from '@/lib/live/session';
 import { syncNow, useSyncStatus } from '@/lib/live/sync-status';
+import { figure } from '@/lib/warehouse/wording';
 
 import { Cover } from './cover';
 import { confirmSignOut } from './sign-out';
@@ -46,7 +47,7 @@ function FirstSync(): ReactNode {
   const { pending } = useSyncStatus();
   return (
     <Cover>
-      <LoadingState message={`Fetching the warehouse…${progress ? ` ${progress.toLocaleString()} records` : ''}`} />
+      <LoadingState message={`Fetching the warehouse…${progress ? ` ${figure(progress)} records` : ''}`} />
       {problem ? (
         <>
           <Notice tone="warning" message={problem} />

@@ -5,7 +5,7 @@ import { type ReactNode, useMemo } from 'react';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { Notice } from '@/components/notice';
-import { type JobKind, usePrintJob } from '@/components/printing/use-print-job';
+import { jobButtonState, usePrintJob } from '@/components/printing/use-print-job';
 import { Screen } from '@/components/screen';
 import { makePdf } from '@/lib/device/pdf';
 import { printPages } from '@/lib/device/print';
@@ -23,10 +23,6 @@ export function NoteView({ copy, notice, children }: Props): ReactNode {
   const { paper, choosePaper } = usePaper(copy.note.paper);
   const printout = useMemo(() => layOutNote(copy, paper), [copy, paper]);
   const { run, running, progress, problem } = usePrintJob();
-  const stateOf = (kind: JobKind): { busy: boolean; disabled: boolean } => ({
-    busy: running === kind,
-    disabled: running !== undefined && running !== kind,
-  });
 
   const print = (): Promise<void> => run('print', () => printPages(printout));
   const share = (): Promise<void> =>
@@ -42,9 +38,15 @@ export function NoteView({ copy, notice, children }: Props): ReactNode {
       footer={
         <>
           <Notice tone="danger" message={problem} />
-          <Button icon={Printer} label="Print" onPress={print} {...stateOf('print')} />
+          <Button icon={Printer} label="Print" onPress={print} {...jobButtonState('print', running)} />
           <Columns>
-            <Button compact kind="secondary" label={progress ?? 'Share PDF'} onPress={share} {...stateOf('pdf')} />
+            <Button
+              compact
+              kind="secondary"
+              label={progress ?? 'Share PDF'}
+              onPress={share}
+              {...jobButtonState('pdf', running)}
+            />
             <Button compact kind="secondary" label="Shipments" onPress={() => router.dismissTo('/shipments')} />
           </Columns>
         </>

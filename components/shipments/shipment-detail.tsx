@@ -12,7 +12,7 @@ import { noteHref } from '@/components/links';
 import { ListScreen } from '@/components/list-screen';
 import { performAndToast } from '@/components/outcomes';
 import { SectionHeading } from '@/components/section-heading';
-import { useRecords } from '@/lib/live/records';
+import { useRecord } from '@/lib/live/records';
 import { advanceDispatch } from '@/lib/warehouse/actions/dispatching';
 import type { NoteLine } from '@/lib/warehouse/entries';
 import { nextStatus, noteTotals } from '@/lib/warehouse/queries/shipments';
@@ -44,7 +44,7 @@ function SentLine({ line: { sku, name, unit, ordered, sent, packs } }: { line: N
       code={sku}
       title={name}
       detail={counted(packs.length, 'pack')}
-      figure={{ value: figure(sent), caption: unit }}
+      figure={{ value: sent, caption: unit }}
       badge={
         sent < ordered ? { label: `${figure(ordered - sent)} of ${figure(ordered)} not sent`, tone: 'warning' } : []
       }
@@ -55,7 +55,7 @@ function SentLine({ line: { sku, name, unit, ordered, sent, packs } }: { line: N
 export function ShipmentDetail({ dispatch }: { dispatch: Dispatch }): ReactNode {
   const { id, soId, note } = dispatch;
   const [revising, setRevising] = useState<Dispatch | null>(null);
-  const order = useRecords((records) => records.get('salesOrders', soId), [soId]);
+  const order = useRecord('salesOrders', soId);
   const { tone } = DISPATCH_STATUSES[dispatch.status];
   const revise = (): void => setRevising(dispatch);
   const header = (

@@ -4,7 +4,7 @@ import { Segmented } from '@/components/choices';
 import { ListScreen } from '@/components/list-screen';
 import { HandheldScans } from '@/components/scanner/handheld-scans';
 import { useRecords } from '@/lib/live/records';
-import { oldestFirst } from '@/lib/warehouse/queries/stock-search';
+import { byPackAge } from '@/lib/warehouse/ordering';
 import type { Movement, Pack } from '@/lib/warehouse/records';
 import { totalsByBin, type BinStock } from '@/lib/warehouse/reports/stock-on-hand';
 
@@ -39,7 +39,7 @@ export function HoldingsScreen({
     (records): Item[] => {
       if (view === 'history') return [];
       const packs = records.find(kind.index, id);
-      return view === 'packs' ? oldestFirst(packs) : totalsByBin(records, packs);
+      return view === 'packs' ? packs.sort(byPackAge) : totalsByBin(records, packs);
     },
     [kind.index, id, view],
   );

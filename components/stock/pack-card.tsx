@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Card } from '@/components/card';
 import { openPack } from '@/components/links';
-import { useRecords } from '@/lib/live/records';
+import { useRecord, useRecords } from '@/lib/live/records';
 import { dayInWords, isExpired, localDay } from '@/lib/warehouse/days';
 import { binCodeOf } from '@/lib/warehouse/lookups';
 import type { Pack } from '@/lib/warehouse/records';
@@ -27,7 +27,7 @@ type Props = Omit<ComponentProps<typeof Card>, 'badge'> & {
 
 /** Opens Pack detail. Any of the card's props overrides what the pack gives; `onPress={undefined}` makes it plain. */
 export function PackCard({ pack, badge = packStatus(pack), ...card }: Props): ReactNode {
-  const product = useRecords((records) => records.get('products', pack.productId), [pack.productId]);
+  const product = useRecord('products', pack.productId);
   const bin = useRecords((records) => (pack.binId ? binCodeOf(records, pack.binId) : undefined), [pack.binId]);
   return (
     <Card

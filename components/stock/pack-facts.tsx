@@ -4,25 +4,21 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/badge';
 import { FactRow, Facts } from '@/components/fact-row';
 import { openBin, openPack, openProduct, openShipment } from '@/components/links';
-import { useRecords } from '@/lib/live/records';
+import { useRecord } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
-import type { Pack, Table, Tables } from '@/lib/warehouse/records';
+import type { Pack } from '@/lib/warehouse/records';
 import { packStatus } from '@/lib/warehouse/statuses';
 import { figure } from '@/lib/warehouse/wording';
 
 import { lotBadges } from './pack-card';
 
-function useNamed<T extends Table>(table: T, id: string | null | undefined): Tables[T] | undefined {
-  return useRecords((records) => (id ? records.get(table, id) : undefined), [table, id]);
-}
-
 /** What a pack is, with the way to everything that it came from or went to. */
 export function PackFacts({ pack }: { pack: Pack }): ReactNode {
-  const product = useNamed('products', pack.productId);
-  const bin = useNamed('bins', pack.binId);
-  const parent = useNamed('packs', pack.parentPackId);
-  const order = useNamed('salesOrders', useNamed('soLines', pack.soLineId)?.soId);
-  const dispatch = useNamed('dispatches', pack.dispatchId);
+  const product = useRecord('products', pack.productId);
+  const bin = useRecord('bins', pack.binId);
+  const parent = useRecord('packs', pack.parentPackId);
+  const order = useRecord('salesOrders', useRecord('soLines', pack.soLineId)?.soId);
+  const dispatch = useRecord('dispatches', pack.dispatchId);
   const { receiptId, parentPackId, dispatchId } = pack;
   const [expiry] = lotBadges({ lot: null, expiry: pack.expiry });
   const received = `${pack.poNumber ?? 'Opening stock'} · ${dayInWords(pack.receivedAt)}`;

@@ -9,6 +9,8 @@ import {
   type TextShape,
 } from '@/lib/printing/page';
 
+import { letScreenDraw } from './let-screen-draw';
+
 const PIXELS_PER_MM = 600 / MM_PER_INCH;
 const PAINT_EVERY_MS = 100;
 
@@ -36,7 +38,7 @@ export async function makePdf(printout: Printout, onProgress?: OnProgress): Prom
     async afterPage(pagesDone) {
       if (performance.now() - paintedAt < PAINT_EVERY_MS) return;
       onProgress?.(pagesDone, printout.pages.length);
-      await new Promise((resolve) => setTimeout(resolve));
+      await letScreenDraw();
       paintedAt = performance.now();
     },
   });

@@ -2,6 +2,7 @@ import { refusal } from '@/lib/store/store';
 import type { Action } from '@/lib/warehouse/actions/scene';
 import type { Holdings } from '@/lib/warehouse/indexes';
 import { MemoryRecords } from '@/lib/warehouse/memory-records';
+import type { Table, Tables } from '@/lib/warehouse/records';
 import type { Outcome } from '@/lib/warehouse/refusal';
 import { NavigationContext } from 'expo-router/react-navigation';
 import { useCallback, useContext, useMemo, useSyncExternalStore, type DependencyList } from 'react';
@@ -35,6 +36,10 @@ export function useRecords<T>(select: (records: Holdings) => T, deps: Dependency
   const version = useSyncExternalStore(subscribe, recordsVersion);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the linter checks `deps` against `select` at each caller
   return useMemo(() => select(currentRecords()), [version, ...deps]);
+}
+
+export function useRecord<T extends Table>(table: T, id: string | null | undefined): Tables[T] | undefined {
+  return useRecords((records) => (id ? records.get(table, id) : undefined), [table, id]);
 }
 
 /** Resolves once the action is in the journal. A failed write is a refusal with the code 'not_saved'. */

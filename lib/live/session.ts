@@ -25,6 +25,10 @@ export function useUser(): User {
   return user;
 }
 
+export function useIsAdmin(): boolean {
+  return useUser().role === 'admin';
+}
+
 export function setServerUrl(url: string): Promise<Outcome<void>> {
   return runningDevice().setServerUrl(url);
 }

@@ -1,4 +1,5 @@
 import type { Records } from './indexes';
+import { compareText } from './ordering';
 import type { POLine, SOLine, Table, Tables } from './records';
 import { refuse } from './refusal';
 
@@ -44,7 +45,7 @@ export function userNameOf(records: Records, userId: string): string {
 
 /** Two admins may add a line at the same position offline, so the id breaks ties. */
 function inOrder<Line extends POLine | SOLine>(lines: Line[]): Line[] {
-  return lines.sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
+  return lines.sort((a, b) => a.position - b.position || compareText(a.id, b.id));
 }
 
 export function poLinesOf(records: Records, poId: string): POLine[] {

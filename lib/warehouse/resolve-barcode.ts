@@ -70,7 +70,12 @@ function lookUp(records: Records, text: string): Scanned {
   return { kind: 'unknown', text, serial };
 }
 
-/** "bin A-01-03", for a refusal that says what was scanned instead. */
+/** Says what was scanned instead, and then what to do. */
+export function wrongCodeMessage(scanned: Scanned, advice: string): string {
+  return `That is ${describeScanned(scanned)}. ${advice}`;
+}
+
+/** "bin A-01-03". */
 export function describeScanned(scanned: Scanned): string {
   switch (scanned.kind) {
     case 'pack':

@@ -4,7 +4,7 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { SectionHeading } from '@/components/section-heading';
 import { type Effect, type Fault, type ImportReport, placeOf } from '@/lib/warehouse/import/report';
-import type { Tone } from '@/lib/theme';
+import type { Tone } from '@/lib/warehouse/statuses';
 import { counted, figure } from '@/lib/warehouse/wording';
 
 import { KIND_WORDS } from './kind-words';

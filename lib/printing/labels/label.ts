@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { dayInWords } from '@/lib/warehouse/days';
 import type { Holdings } from '@/lib/warehouse/indexes';
 import type { Bin, Pack } from '@/lib/warehouse/records';
 import { figure } from '@/lib/warehouse/wording';
@@ -27,11 +27,6 @@ export interface BinLabel extends Pick<Bin, 'id' | 'code' | 'barcode' | 'zone'> 
 
 export type Label = PackLabel | BinLabel;
 
-/** A named month, so that no reader swaps the day and the month. */
-function day(iso: string): string {
-  return format(parseISO(iso), 'd MMM yyyy');
-}
-
 /** A pack's label as of now: its own barcode, with today's quantity. */
 export function packLabel(records: Holdings, pack: Pack): PackLabel | undefined {
   const product = records.get('products', pack.productId);
@@ -46,10 +41,10 @@ export function packLabel(records: Holdings, pack: Pack): PackLabel | undefined 
     qty: pack.qty,
     unit: product.unit,
     poNumber: pack.poNumber,
-    received: day(pack.receivedAt),
+    received: dayInWords(pack.receivedAt),
     position: pack.position && pack.positionOf ? `${figure(pack.position)} of ${figure(pack.positionOf)}` : null,
     lot: pack.lot,
-    expiry: pack.expiry && day(pack.expiry),
+    expiry: pack.expiry && dayInWords(pack.expiry),
     soNumber: (line && records.get('salesOrders', line.soId)?.number) ?? null,
   };
 }

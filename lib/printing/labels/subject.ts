@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isOnHand, type Holdings } from '@/lib/warehouse/indexes';
+import { compareText } from '@/lib/warehouse/ordering';
 import type { Pack } from '@/lib/warehouse/records';
 import { binLabel, packLabel, type Label, type PackLabel } from './label';
 
@@ -26,10 +27,6 @@ function present<T>(rows: (T | undefined)[]): T[] {
 
 function packLabels(records: Holdings, packs: Pack[]): PackLabel[] {
   return present(packs.filter((pack) => pack.qty > 0).map((pack) => packLabel(records, pack)));
-}
-
-function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
 }
 
 /** As the boxes stand on the dock: line by line, then "1 of 3", "2 of 3". */

@@ -2,7 +2,7 @@ import { isOnHand, type Records } from '@/lib/warehouse/indexes';
 import { binCodeOf, skuOf } from '@/lib/warehouse/lookups';
 import type { Pack, SalesOrder } from '@/lib/warehouse/records';
 import { refuse } from '@/lib/warehouse/refusal';
-import { describeScanned, type Scanned } from '@/lib/warehouse/resolve-barcode';
+import { type Scanned, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
 import { figure } from '@/lib/warehouse/wording';
 
 /** "4 × BOLT-M8". */
@@ -26,8 +26,7 @@ export function whereabouts(records: Records, pack: Pack): string {
 
 /** Refuses a code that is not what the step asks for. `wanted` is "a pack" or "a bin". */
 export function refuseScan(scanned: Scanned, wanted: string): never {
-  if (scanned.kind !== 'unknown' || scanned.gs1Fault)
-    refuse('invalid', `That is ${describeScanned(scanned)}. Scan ${wanted}.`);
+  if (scanned.kind !== 'unknown' || scanned.gs1Fault) refuse('invalid', wrongCodeMessage(scanned, `Scan ${wanted}.`));
   if (scanned.serial?.startsWith('PK'))
     refuse('wrong_pack', `Unknown pack ${scanned.serial}. If it is new, wait until both devices have synced.`);
   return refuse('unknown_barcode', `Unknown barcode “${scanned.text.slice(0, 60)}”. Scan ${wanted}.`);

@@ -2,24 +2,16 @@ import { pickedPacks } from '@/lib/warehouse/actions/dispatching';
 import { lineForPack } from '@/lib/warehouse/actions/picking';
 import { isOnHand, type Holdings, type Records } from '@/lib/warehouse/indexes';
 import { need, soLinesOf } from '@/lib/warehouse/lookups';
-import { sortedBy } from '@/lib/warehouse/ordering';
+import { byOrderAge, byPackAge } from '@/lib/warehouse/ordering';
 import type { Bin, Pack, SalesOrder, SalesOrderStatus, SOLine } from '@/lib/warehouse/records';
 import { refuse } from '@/lib/warehouse/refusal';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
 import { remaining } from '@/lib/warehouse/rules/picking';
 import { refuseScan } from './floor-words';
 
-/** Oldest first. Packs of one receipt keep the order of their labels. */
-export function byAge(a: Pack, b: Pack): number {
-  if (a.receivedAt !== b.receivedAt) return a.receivedAt < b.receivedAt ? -1 : 1;
-  if (a.productId !== b.productId) return a.productId < b.productId ? -1 : 1;
-  return (a.position ?? 0) - (b.position ?? 0) || (a.barcode < b.barcode ? -1 : 1);
-}
-
-/** By date, oldest first. */
+/** Oldest first. */
 export function salesOrdersWith(records: Holdings, statuses: SalesOrderStatus[]): SalesOrder[] {
-  const orders = statuses.flatMap((status) => records.find('salesOrdersByStatus', status));
-  return sortedBy(orders, (order) => order.createdAt + order.number);
+  return statuses.flatMap((status) => records.find('salesOrdersByStatus', status)).sort(byOrderAge);
 }
 
 export interface PickSource {
@@ -47,11 +39,11 @@ export function stockToPick(records: Holdings, productId: string): StockToPick {
     const source = byBin.get(pack.binId) ?? { bin: need(records, 'bins', pack.binId), qty: 0, packs: 0, oldest: pack };
     source.qty += pack.qty;
     source.packs += 1;
-    if (byAge(pack, source.oldest) < 0) source.oldest = pack;
+    if (byPackAge(pack, source.oldest) < 0) source.oldest = pack;
     byBin.set(pack.binId, source);
     stored += pack.qty;
   }
-  return { sources: Array.from(byBin.values()).sort((a, b) => byAge(a.oldest, b.oldest)), stored, inReceiving };
+  return { sources: Array.from(byBin.values()).sort((a, b) => byPackAge(a.oldest, b.oldest)), stored, inReceiving };
 }
 
 /** The order's unfinished lines that this bin has stock for. */

@@ -1,5 +1,6 @@
 import type { Holdings } from '@/lib/warehouse/indexes';
 import { need, notHeld, poLinesOf } from '@/lib/warehouse/lookups';
+import { byOrderAge, sortedBy } from '@/lib/warehouse/ordering';
 import type { POLine, Product, PurchaseOrder, PurchaseOrderStatus, Receipt } from '@/lib/warehouse/records';
 import { outstanding, receivable, takesDeliveries } from '@/lib/warehouse/rules/receiving';
 import { matching, searchText, searchWords } from '@/lib/warehouse/search';
@@ -31,11 +32,6 @@ export function progressOf(lines: readonly POLine[]): OrderProgress {
   };
 }
 
-export function oldestFirst(a: PurchaseOrder, b: PurchaseOrder): number {
-  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
-  return a.number < b.number ? -1 : 1;
-}
-
 /** Words that are not in the order's number or supplier must all be in one of its products. */
 function searchOrders(records: Holdings, statuses: PurchaseOrderStatus[], search: string): PurchaseOrder[] {
   const words = searchWords(search);
@@ -54,7 +50,7 @@ function searchOrders(records: Holdings, statuses: PurchaseOrderStatus[], search
 
 /** Open and partial orders, oldest first. */
 export function waitingOrders(records: Holdings, search: string): PurchaseOrder[] {
-  return searchOrders(records, ['open', 'partial'], search).sort(oldestFirst);
+  return searchOrders(records, ['open', 'partial'], search).sort(byOrderAge);
 }
 
 /** Closed and cancelled orders, newest first. `older` are the server's. */
@@ -66,13 +62,13 @@ export function finishedOrders(
   const dropped = notHeld(records, 'purchaseOrders', older).filter(
     ({ status }) => status === 'closed' || status === 'cancelled',
   );
-  return [...searchOrders(records, ['closed', 'cancelled'], search), ...dropped].sort((a, b) => oldestFirst(b, a));
+  return [...searchOrders(records, ['closed', 'cancelled'], search), ...dropped].sort((a, b) => byOrderAge(b, a));
 }
 
 export function ordersWaitingFor(records: Holdings, productId: string): PurchaseOrder[] {
   const lines = records.find('openPoLinesByProduct', productId).filter((line) => outstanding(line) > 0);
   return Array.from(new Set(lines.map((line) => line.poId)), (poId) => need(records, 'purchaseOrders', poId)).sort(
-    oldestFirst,
+    byOrderAge,
   );
 }
 
@@ -109,5 +105,5 @@ export function canReceive(order: PurchaseOrder, line: POLine): boolean {
 
 /** Newest first. */
 export function receiptsOf(records: Holdings, poId: string): Receipt[] {
-  return records.find('receiptsByOrder', poId).sort((a, b) => ((a.at === b.at ? a.id < b.id : a.at < b.at) ? 1 : -1));
+  return sortedBy(records.find('receiptsByOrder', poId), ({ at, id }) => at + id).reverse();
 }

@@ -2,11 +2,11 @@ import { pickedPacks } from '@/lib/warehouse/actions/dispatching';
 import { requireOnHand } from '@/lib/warehouse/actions/storing';
 import { RECEIVING_BIN_ID } from '@/lib/warehouse/founding';
 import type { Holdings, Records } from '@/lib/warehouse/indexes';
+import { byPackAge } from '@/lib/warehouse/ordering';
 import type { Bin, Pack } from '@/lib/warehouse/records';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
 import { refuseScan } from './floor-words';
 import { cancelledWithPacks } from './open-tasks';
-import { byAge } from './pick-task';
 
 export interface Suggestion {
   bin: Bin;
@@ -40,7 +40,7 @@ export function suggestBin(records: Holdings, pack: Pack): Suggestion | undefine
 /** The packs of cancelled orders, then those in RECEIVING, oldest first. */
 export function packsToPutAway(records: Holdings): Pack[] {
   const toPutBack = cancelledWithPacks(records).flatMap((order) => pickedPacks(records, order.id));
-  return toPutBack.concat(records.find('packsByBin', RECEIVING_BIN_ID).sort(byAge));
+  return toPutBack.concat(records.find('packsByBin', RECEIVING_BIN_ID).sort(byPackAge));
 }
 
 /** A pack is taken in hand, in place of any other. A bin comes with the pack that goes into it. */

@@ -1,6 +1,7 @@
 import { bodyOf, editIn, type Edit, type MovementFacts } from '@/lib/warehouse/entries';
 import { isOnHand, type Records } from '@/lib/warehouse/indexes';
 import { binCodeOf, NOUNS, skuOf } from '@/lib/warehouse/lookups';
+import { byRejectionAge } from '@/lib/warehouse/ordering';
 import type { Pack, Rejection, Settlement, User } from '@/lib/warehouse/records';
 import { settlementsFor } from '@/lib/warehouse/rules/settling';
 import { counted, figure } from '@/lib/warehouse/wording';
@@ -159,7 +160,6 @@ export function waysToSettle(user: User, rejection: Rejection, { kind, packs }: 
   return settlementsFor(user, rejection).filter((how) => fits[how]);
 }
 
-/** Oldest first, so the cause comes before what built on it. */
 export function rejectionsOnOrder(records: Records, orderId: string): Rejection[] {
-  return records.find('openRejectionsByOrder', orderId).sort((a, b) => a.rejectedSeq - b.rejectedSeq);
+  return records.find('openRejectionsByOrder', orderId).sort(byRejectionAge);
 }

@@ -2,6 +2,7 @@ import { codeKey, readSerial } from '@/lib/warehouse/barcodes';
 import { editIn, type EditOf, type Note } from '@/lib/warehouse/entries';
 import { LISTED, type Holdings } from '@/lib/warehouse/indexes';
 import { notHeld } from '@/lib/warehouse/lookups';
+import { sortedBy } from '@/lib/warehouse/ordering';
 import type { Dispatch, DispatchStatus, Rejection } from '@/lib/warehouse/records';
 import { attempt, refuse, type Outcome } from '@/lib/warehouse/refusal';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
@@ -10,7 +11,7 @@ import { matching, searchWords } from '@/lib/warehouse/search';
 const CARRIERS_OFFERED = 5;
 
 function newestFirst(dispatches: Dispatch[]): Dispatch[] {
-  return dispatches.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1));
+  return sortedBy(dispatches, ({ createdAt, id }) => createdAt + id).reverse();
 }
 
 /** The carriers of the latest shipments, each once, in its latest spelling. */

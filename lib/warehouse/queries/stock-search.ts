@@ -1,5 +1,5 @@
 import type { Holdings } from '@/lib/warehouse/indexes';
-import { sortedBy } from '@/lib/warehouse/ordering';
+import { byPackAge, sortedBy } from '@/lib/warehouse/ordering';
 import type { Bin, Pack, Product } from '@/lib/warehouse/records';
 import { matching } from '@/lib/warehouse/search';
 
@@ -19,9 +19,5 @@ export function searchStock(records: Holdings, search: string): Found[] {
   if (search.trim() === '') return products;
   const bins = sortedBy(matching('bins', records.all('bins'), search), (bin) => bin.code);
   const packs = records.all('packs').filter((pack) => hasLotLike(pack, search));
-  return [...products, ...bins, ...oldestFirst(packs)];
-}
-
-export function oldestFirst(packs: Pack[]): Pack[] {
-  return sortedBy(packs, (pack) => pack.receivedAt);
+  return [...products, ...bins, ...packs.sort(byPackAge)];
 }

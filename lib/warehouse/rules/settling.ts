@@ -1,5 +1,6 @@
 import { bodyOf, editIn, type EditOf, type Entry } from '@/lib/warehouse/entries';
 import { LISTED, type Records } from '@/lib/warehouse/indexes';
+import { byRejectionAge } from '@/lib/warehouse/ordering';
 import type { Change, Rejection, Settlement, User } from '@/lib/warehouse/records';
 import { refuse, Refused, type Outcome } from '@/lib/warehouse/refusal';
 import type { Booking, Terms } from './booking';
@@ -26,7 +27,7 @@ function valuesNamedBy(entry: Entry): unknown[] {
 }
 
 export function openRejectionsInOrder(records: Records): Rejection[] {
-  return records.find('openRejections', LISTED).sort((a, b) => a.rejectedSeq - b.rejectedSeq);
+  return records.find('openRejections', LISTED).sort(byRejectionAge);
 }
 
 /** The author's later rejections that name what this one would have made, directly or through each other. */
