@@ -1,8 +1,9 @@
 import { cancelPurchaseOrder } from '@/lib/warehouse/actions/orders';
 import { poLinesOf, soLinesOf } from '@/lib/warehouse/lookups';
 import { expect, expectAccessible, expectSync, scan, test } from '@/tests/support/browser';
-import { alert, BOLT_EAN, button, card, field, status, stockTheDock } from '@/tests/support/dock';
-import { addLine, answer, changeLine, fillIn, save } from '@/tests/support/office';
+import { BOLT_EAN, stockTheDock } from '@/tests/support/dock';
+import { addLine, changeLine, fillIn, save } from '@/tests/support/office';
+import { alert, button, card, field, pressInDialog, status } from '@/tests/support/on-page';
 
 test('a sales order is entered offline, by search and by scan, under the next number', async ({
   warehouse,
@@ -54,7 +55,7 @@ test('a draft can be deleted, and an order with receipts only cancelled and reop
   const page = await device({ path: '/admin/purchase-orders' });
   await card(page, small.number).click();
   await button(page, 'Delete draft').click();
-  await answer(page, 'Delete');
+  await pressInDialog(page, 'Delete');
   await expect(page).toHaveURL('/admin/purchase-orders');
 
   await card(page, order.number).click();
@@ -62,9 +63,9 @@ test('a draft can be deleted, and an order with receipts only cancelled and reop
   await changeLine(page, 'BOLT-M8', '9');
   await expect(alert(page, '10 or more')).toBeVisible();
   await expect(button(page, 'Remove line')).toBeHidden();
-  await answer(page, 'Close');
+  await pressInDialog(page, 'Close');
   await button(page, 'Cancel order').click();
-  await answer(page, 'Cancel order');
+  await pressInDialog(page, 'Cancel order');
   await expect(button(page, 'Save')).toBeHidden();
   await button(page, 'Reopen order').click();
   await card(page, 'GLUE-243').click();
@@ -81,7 +82,7 @@ test('cancelling a picked order says to put its packs back, and it can be reopen
   warehouse.pick(order, warehouse.stock(bolts, warehouse.bin('A-01'), 10)[0]!);
   const page = await device({ path: `/admin/sales-orders/${order.id}` });
   await button(page, 'Cancel order').click();
-  await answer(page, 'Cancel order');
+  await pressInDialog(page, 'Cancel order');
   await expect(status(page, 'SO-1 was cancelled')).toContainText('1 picked pack must be scanned back into a bin');
   await button(page, 'Reopen order').click();
   await expect(page.getByText('Picked', { exact: true })).toBeVisible();

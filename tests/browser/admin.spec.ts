@@ -4,19 +4,9 @@ import { createRecord } from '@/lib/warehouse/actions/records';
 import { putAway } from '@/lib/warehouse/actions/storing';
 import { RECEIVING_BIN_ID } from '@/lib/warehouse/founding';
 import { expect, expectAccessible, expectSync, scan, shot, test } from '@/tests/support/browser';
-import {
-  alert,
-  booked,
-  button,
-  card,
-  count,
-  expectLabels,
-  field,
-  receiveAndReturn,
-  status,
-  stockTheDock,
-} from '@/tests/support/dock';
-import { addLine, answer, fillIn, save } from '@/tests/support/office';
+import { booked, count, expectLabels, receiveAndReturn, stockTheDock } from '@/tests/support/dock';
+import { addLine, fillIn, save } from '@/tests/support/office';
+import { alert, button, card, field, pressInDialog, status } from '@/tests/support/on-page';
 
 test('acceptance check 1: in an empty warehouse, 25 received in packs of 10 make 10, 10 and 5, and close the order', async ({
   warehouse,
@@ -150,7 +140,7 @@ test('a product form says what is wrong beside the field, takes a scan, and does
   ]);
   await expectAccessible(page);
   await button(page, 'Back').click();
-  await answer(page, 'Keep editing');
+  await pressInDialog(page, 'Keep editing');
 
   await fillIn(page, { SKU: '0017', 'Pack size': '', Unit: 'box', Name: 'Washer' });
   await scan(page, nuts.barcode!);
@@ -197,7 +187,7 @@ test('an admin creates a user, issues a code that signs them in, and disables th
   await expectAccessible(page);
   const { token, user } = await server.ok('POST', '/auth/verify', { body: { email: 'picker1@example.com', code } });
   expect(user.role).toBe('staff');
-  await answer(page, 'Done');
+  await pressInDialog(page, 'Done');
   await page.getByRole('switch', { name: /Active/ }).click();
   await save(page);
   await expect.poll(async () => (await server.call('GET', '/sync/pull', { token })).body.error).toBe('inactive');

@@ -1,10 +1,11 @@
 import { updateRecord } from '@/lib/warehouse/actions/records';
 import { putAway } from '@/lib/warehouse/actions/storing';
 import { soLinesOf } from '@/lib/warehouse/lookups';
+import { button } from '@/tests/support/on-page';
 
 import { expect, expectAccessible, expectSync, scan, shot, test } from '../support/browser';
 import { furnish, pickedOrder } from '../support/floor';
-import { answer, button, refusal, said, scanBinAndPack, setOffline, synced } from '../support/floor-pages';
+import { answer, refusal, said, scanBinAndPack, setOffline, synced } from '../support/floor-pages';
 
 /** Sends what a device did while it was out of date. The server must reject it. */
 async function pushLate(server, warehouse, late, email) {

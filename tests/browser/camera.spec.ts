@@ -1,10 +1,12 @@
-import { readFile, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { button, download } from '@/tests/support/on-page';
+
 import { expect, test, typeCode } from '../support/browser';
 import { furnish } from '../support/floor';
-import { button, said, synced } from '../support/floor-pages';
+import { said, synced } from '../support/floor-pages';
 import { pagePicture } from '../support/pdf';
 
 /** Chromium plays this JPEG as its camera's picture, over and over. */
@@ -26,8 +28,8 @@ test.afterEach(() => rm(VIEW, { force: true }));
 async function showPrintedLabel(page, pack) {
   await page.goto(`/pack/${pack.id}`);
   await button(page, /print label/i).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share PDF').click()]);
-  const label = await pagePicture(await readFile(await download.path()), { page: 1, dpi: 203 });
+  const { bytes } = await download(page, 'Share PDF');
+  const label = await pagePicture(bytes, { page: 1, dpi: 203 });
   const view = await page.context().newPage();
   await view.setViewportSize({ width: 1280, height: 720 });
   await view.setContent(`<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: #b08d57">

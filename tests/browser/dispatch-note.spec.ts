@@ -1,8 +1,9 @@
 import { updateRecord } from '@/lib/warehouse/actions/records';
 import { putAway } from '@/lib/warehouse/actions/storing';
+import { button } from '@/tests/support/on-page';
 import { expect, expectAccessible, expectSync, shot, test } from '../support/browser';
 import { drawLogo } from '../support/logos';
-import { button, notePage, savedPdf, verifyAndDispatch } from '../support/note-screens';
+import { notePage, savedPdf, verifyAndDispatch } from '../support/note-screens';
 import { manyPacks, pickOrder, SAMPLE_NOTE, shipOrder } from '../support/notes';
 import { pageSizes } from '../support/pdf';
 import { watchPrintDialog } from '../support/print-dialog';

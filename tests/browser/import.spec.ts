@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, expectAccessible, shot, test } from '@/tests/support/browser';
-import { alert, button, expectLabels, status, stockTheDock } from '@/tests/support/dock';
+import { expectLabels, stockTheDock } from '@/tests/support/dock';
 import { chooseFile } from '@/tests/support/office';
+import { alert, button, download, status } from '@/tests/support/on-page';
 
 test('a warehouse moves in from the templates, sees a preview first, and ends at its labels', async ({
   warehouse,
@@ -16,9 +15,8 @@ test('a warehouse moves in from the templates, sees a preview first, and ends at
     ['Opening stock', 'packs', 0],
   ] as const) {
     await page.getByRole('radio', { name: kind }).click();
-    const download = page.waitForEvent('download');
-    await button(page, 'Get the template').click();
-    await chooseFile(page, (await download).suggestedFilename(), await readFile(await (await download).path()));
+    const template = await download(page, 'Get the template');
+    await chooseFile(page, template.name, template.bytes);
     await expect(status(page, 'Ready to import')).toBeVisible();
     expect((await warehouse.pull()).all(table)).toHaveLength(before);
     if (table === 'packs') await shot(page, 'import-preview');

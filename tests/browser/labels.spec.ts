@@ -1,24 +1,17 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { markLabelsSent } from '@/lib/warehouse/actions/labels';
 import { expect, expectAccessible, expectSync, shot, test } from '@/tests/support/browser';
+import { button, distinctBarcodesIn, download } from '@/tests/support/on-page';
 import { pageBarcodes, pageSizes, pageTexts } from '@/tests/support/pdf';
 import { watchPrintDialog } from '@/tests/support/print-dialog';
 import type { TestWarehouse } from '@/tests/support/warehouse';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-const codesIn = (text: string) => [...new Set(text.match(/PK[0-9A-Z]{10}/g))];
 const barcodesOf = (packs) => packs.map(({ barcode }) => barcode);
 
 function receiveBolts(warehouse: TestWarehouse, qty = 250, name = 'Hex bolt M8 × 40, zinc plated') {
   const order = warehouse.purchaseOrder('PO-1042', [[warehouse.product('BOLT-M8-40', { name }), qty]]);
   return warehouse.receive(order, qty, 100, { lot: 'L2701', expiry: '2030-06-30' });
-}
-
-async function download(page: Page, name: string) {
-  const [file] = await Promise.all([page.waitForEvent('download', { timeout: 120_000 }), button(page, name).click()]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 test('labels printed at the bench leave "Labels to print" on every device, and can be printed again', async ({
@@ -49,7 +42,7 @@ test('labels printed at the bench leave "Labels to print" on every device, and c
   await choose(bench, 'Recently sent');
   await button(bench, /^Reprint 2/).click();
   await button(bench, 'Print 2 labels').click();
-  await expect.poll(() => dialog.jobs.map(codesIn)[1]).toEqual(barcodesOf([packs[0], packs[2]]));
+  await expect.poll(() => dialog.jobs.map(distinctBarcodesIn)[1]).toEqual(barcodesOf([packs[0], packs[2]]));
 });
 
 test('a failed print says so, marks nothing as sent, and can be tried again', async ({ warehouse, device }) => {
@@ -125,7 +118,7 @@ test('a sheet starts at the chosen position, and the size and the labels outlive
   await expect(page.getByText('3 of 3 chosen · 2 sheets')).toBeVisible();
   await expect(button(page, 'Share ZPL')).toBeHidden();
   const texts = await pageTexts((await download(page, 'Share PDF')).bytes);
-  expect(texts.map(codesIn)).toEqual([barcodesOf(packs.slice(0, 2)), [packs[2].barcode]]);
+  expect(texts.map(distinctBarcodesIn)).toEqual([barcodesOf(packs.slice(0, 2)), [packs[2].barcode]]);
 });
 
 test('a custom size too narrow to scan is refused with the reason, and a sound one prints', async ({
@@ -155,7 +148,7 @@ test('ZPL is saved at the chosen resolution', async ({ warehouse, device }) => {
   const { name, bytes } = await download(page, 'Share ZPL file');
   expect(name).toBe('Labels-PO-1042-300dpi.zpl');
   expect(bytes.toString()).toContain('^PW1200');
-  expect(codesIn(bytes.toString())).toEqual(barcodesOf(packs));
+  expect(distinctBarcodesIn(bytes.toString())).toEqual(barcodesOf(packs));
 });
 
 test('a name that a Zebra printer cannot print is pointed out, with the PDF offered', async ({ warehouse, device }) => {
@@ -176,7 +169,7 @@ test('1,000 labels are previewed a few at a time, and all reach the PDF', async 
   expect(page.url()).toMatch(/\/labels\/print$/);
   expect(await page.getByRole('checkbox').count()).toBeLessThan(80);
   const texts = await pageTexts((await download(page, 'Share PDF')).bytes);
-  expect(texts.flatMap(codesIn)).toEqual(barcodesOf(packs));
+  expect(texts.flatMap(distinctBarcodesIn)).toEqual(barcodesOf(packs));
   await button(page, 'Done').click();
   await expect(page.getByText('Every pack has its label')).toBeVisible();
   await expectSync(page, 'Synced');

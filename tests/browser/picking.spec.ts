@@ -1,9 +1,10 @@
 import { TOTE_BIN_ID } from '@/lib/warehouse/founding';
 import { soLinesOf } from '@/lib/warehouse/lookups';
+import { button } from '@/tests/support/on-page';
 
 import { expect, expectAccessible, expectSync, scan, shot, test } from '../support/browser';
 import { furnish } from '../support/floor';
-import { answer, button, quantity, refusal, said, scanBinAndPack, synced } from '../support/floor-pages';
+import { answer, quantity, refusal, said, scanBinAndPack, synced } from '../support/floor-pages';
 
 /** SO-1 needs 4 bolts, from a pack of 10, and 100 nuts, in two packs. */
 function withOrder(warehouse) {

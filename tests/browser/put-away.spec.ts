@@ -2,10 +2,11 @@ import { cancelSalesOrder } from '@/lib/warehouse/actions/orders';
 import { undoReceipt } from '@/lib/warehouse/actions/receiving';
 import { putAway } from '@/lib/warehouse/actions/storing';
 import { RECEIVING_BIN_ID } from '@/lib/warehouse/founding';
+import { button } from '@/tests/support/on-page';
 
 import { expect, expectAccessible, expectSync, scan, shot, test, typeCode } from '../support/browser';
 import { furnish, pickedOrder } from '../support/floor';
-import { answer, button, refusal, said, setOffline, synced } from '../support/floor-pages';
+import { answer, refusal, said, setOffline, synced } from '../support/floor-pages';
 
 function withReceivedPacks(warehouse) {
   const floor = furnish(warehouse);

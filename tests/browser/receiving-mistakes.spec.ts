@@ -4,20 +4,8 @@ import { receiveDelivery } from '@/lib/warehouse/actions/receiving';
 import { putAway } from '@/lib/warehouse/actions/storing';
 import { poLinesOf } from '@/lib/warehouse/lookups';
 import { expect, expectAccessible, expectSync, scan, shot, test } from '@/tests/support/browser';
-import {
-  alert,
-  barcodesIn,
-  booked,
-  button,
-  card,
-  count,
-  expectLabels,
-  field,
-  giveReason,
-  receiveAndReturn,
-  status,
-  stockTheDock,
-} from '@/tests/support/dock';
+import { booked, count, expectLabels, giveReason, receiveAndReturn, stockTheDock } from '@/tests/support/dock';
+import { alert, barcodesIn, button, card, field, status } from '@/tests/support/on-page';
 
 /** On the admin's form of an order for nuts. */
 async function orderInstead(page: Page, qty: string) {

@@ -1,9 +1,10 @@
 import { advanceDispatch } from '@/lib/warehouse/actions/dispatching';
 import { ORGANISATION_ID } from '@/lib/warehouse/founding';
 import { LIMITS } from '@/lib/warehouse/limits';
+import { button, field } from '@/tests/support/on-page';
 import { expect, expectAccessible, expectSync, scan, shot, test } from '../support/browser';
 import { drawLogo, drawNoise, pngBytes } from '../support/logos';
-import { button, field, notePage, savedPdf, verifyAndDispatch } from '../support/note-screens';
+import { notePage, savedPdf, verifyAndDispatch } from '../support/note-screens';
 import { pickOrder, SAMPLE_NOTE, shipOrder } from '../support/notes';
 import { pageBarcodes, pageInk } from '../support/pdf';
 import type { TestWarehouse } from '../support/warehouse';

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { adjustPack, putAway } from '@/lib/warehouse/actions/storing';
 import { expect, expectAccessible, scan, shot, test } from '@/tests/support/browser';
+import { button, card, download } from '@/tests/support/on-page';
 import type { TestWarehouse } from '@/tests/support/warehouse';
 
 function stockUp(w: TestWarehouse) {
@@ -20,18 +20,13 @@ function stockUp(w: TestWarehouse) {
 }
 
 async function exported(page: Page, confirm?: string) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export CSV' }).click();
-  if (confirm) await page.getByRole('button', { name: confirm }).click();
-  const file = await download;
-  const rows = Papa.parse<Record<string, string>>(await readFile(await file.path(), 'utf8'), {
-    header: true,
-    skipEmptyLines: true,
-  }).data;
-  return { rows, name: file.suggestedFilename() };
+  const { name, bytes } = await download(page, 'Export CSV', confirm);
+  return {
+    name,
+    rows: Papa.parse<Record<string, string>>(bytes.toString(), { header: true, skipEmptyLines: true }).data,
+  };
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const movements = (page: Page) => page.getByTestId('movement').filter({ visible: true });
 
 test("acceptance check 10: the Movement log filtered by product shows only that product's, newest first, and exports the same", async ({
@@ -41,7 +36,7 @@ test("acceptance check 10: the Movement log filtered by product shows only that 
   stockUp(warehouse);
   const page = await device({ path: '/reports' });
   await expectAccessible(page);
-  await button(page, 'Movement log').click();
+  await card(page, 'Movement log').click();
   await expect(movements(page)).toHaveCount(9);
   await button(page, /^Product:/).click();
   await page.getByRole('dialog').getByRole('button', { name: 'BOLT-M8' }).click();
@@ -83,7 +78,7 @@ test('stock is found by name, lot or scan, and follows another device live', asy
 
   await button(page, /^B-02-01/).click();
   await page.getByRole('radio', { name: 'Packs' }).click();
-  await expect(button(page, packs[2]!.barcode)).toBeVisible();
+  await expect(button(page, new RegExp(packs[2]!.barcode))).toBeVisible();
   await page.getByRole('radio', { name: 'History' }).click();
   await expect(movements(page)).toHaveCount(2);
   await expectAccessible(page);
@@ -100,7 +95,7 @@ test("a pack's page leads to its parent, its receipt and its shipment", async ({
   await expect(movements(page)).toHaveText([/Dispatch/, /Pick/, /Split/]);
   await expect(button(page, 'Reprint label')).toHaveCount(0);
   await expectAccessible(page);
-  await button(page, dispatch.note.number).click();
+  await button(page, new RegExp(dispatch.note.number)).click();
   await expect(page).toHaveURL(`/shipments/${dispatch.id}`);
   await page.goBack();
   await button(page, /^Split from/).click();
@@ -191,7 +186,7 @@ test.describe('on a device that holds only the newest history', () => {
     addHistory(warehouse);
     const page = await device({ path: '/reports' });
     await page.context().setOffline(true);
-    await button(page, 'Movement log').click();
+    await card(page, 'Movement log').click();
     await expect(page.getByText('Older movements are missing')).toBeVisible();
     const { rows, name } = await exported(page, 'Export these');
     expect([rows.length, name.includes('incomplete')]).toEqual([2, true]);

@@ -1,6 +1,8 @@
+import { button } from '@/tests/support/on-page';
+
 import { expect, expectSync, test } from '../support/browser';
 import { furnish } from '../support/floor';
-import { answer, button, refusal, said, synced } from '../support/floor-pages';
+import { answer, refusal, said, synced } from '../support/floor-pages';
 
 function seed(warehouse) {
   const { bolt, shelf } = furnish(warehouse);

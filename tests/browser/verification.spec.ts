@@ -1,8 +1,9 @@
 import { putAway } from '@/lib/warehouse/actions/storing';
+import { button } from '@/tests/support/on-page';
 
 import { expect, expectAccessible, scan, shot, test } from '../support/browser';
 import { furnish, pickedOrder } from '../support/floor';
-import { answer, button, refusal, said, synced } from '../support/floor-pages';
+import { answer, refusal, said, synced } from '../support/floor-pages';
 
 function withPickedOrder(warehouse) {
   const floor = furnish(warehouse);

@@ -1,12 +1,10 @@
-import { readFile } from 'node:fs/promises';
+import { button, distinctBarcodesIn, download } from '@/tests/support/on-page';
 
 import { expect, expectSync, scan, test } from '../support/browser';
 import { furnish } from '../support/floor';
-import { answer, button, said, scanBinAndPack, setOffline, synced } from '../support/floor-pages';
+import { answer, said, scanBinAndPack, setOffline, synced } from '../support/floor-pages';
 import { pageTexts } from '../support/pdf';
 import { watchPrintDialog } from '../support/print-dialog';
-
-const barcodesIn = (html: string) => [...new Set(html.match(/PK[0-9A-Z]{10}/g))];
 
 async function goHome(page) {
   const home = page.getByRole('heading', { name: 'Home' });
@@ -34,7 +32,7 @@ for (const offline of [false, true]) {
       const jobs = printer.jobs.length;
       await button(page, label).click();
       await button(page, 'Done').click();
-      return barcodesIn(printer.jobs[jobs]);
+      return distinctBarcodesIn(printer.jobs[jobs]);
     }
 
     await button(page, 'Receive').click();
@@ -71,9 +69,8 @@ for (const offline of [false, true]) {
     await button(page, 'Confirm').click();
     await page.getByRole('textbox', { name: 'Carrier' }).fill('Coastal Freight');
     await button(page, 'Dispatch').click();
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share PDF').click()]);
-    const [note] = await pageTexts(await readFile(await download.path()));
-    expect(barcodesIn(note).sort()).toEqual([labels[0], child].sort());
+    const [note] = await pageTexts((await download(page, 'Share PDF')).bytes);
+    expect(distinctBarcodesIn(note).sort()).toEqual([labels[0], child].sort());
 
     await goHome(page);
     if (offline) {

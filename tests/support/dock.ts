@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectSync } from './browser';
+import { button, field } from './on-page';
 import type { SeededWarehouse } from './seeded-warehouse';
 import type { TestWarehouse } from './warehouse';
 
@@ -28,14 +29,6 @@ export function stockTheDock(warehouse: TestWarehouse) {
   const small = warehouse.purchaseOrder('PO-1043', [[nuts, 100]], { supplier: 'Harbour Supplies' });
   return { bolts, nuts, glue, order, small };
 }
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-/** A card is a button named by all its text, which starts with its code. */
-export const card = (page: Page, code: string) => page.getByRole('button', { name: new RegExp(`^${code} `) });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const status = (page: Page, text: string) => page.getByRole('status').filter({ hasText: text });
-export const alert = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
-export const barcodesIn = (text: string) => text.match(/PK[0-9A-Z]{10}/g) ?? [];
 
 export async function count(page: Page, qty: string, packSize?: string) {
   await field(page, 'Quantity received').fill(qty);
@@ -66,4 +59,11 @@ export async function booked(page: Page, warehouse: SeededWarehouse) {
 export async function giveReason(page: Page, reason: string, confirmLabel: string) {
   await field(page, 'Reason').fill(reason);
   await button(page, confirmLabel).click();
+}
+
+export async function chooseLabelSize(page: Page) {
+  await page.goto('/labels/size');
+  await button(page, 'Use this size').click();
+  await expect(page).toHaveURL('/labels');
+  await button(page, 'Back').click();
 }

@@ -1,15 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectSync, scan } from './browser';
+import { alert, field, status } from './on-page';
 import type { SeededWarehouse } from './seeded-warehouse';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const refusal = (page: Page, text: string) => alert(page, text).first();
 
-export const refusal = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text }).first();
+export const said = (page: Page, text: string) => status(page, text).first();
 
-export const said = (page: Page, text: string) => page.getByRole('status').filter({ hasText: text }).first();
-
-export const quantity = (page: Page) => page.getByRole('textbox', { name: 'Quantity', exact: true });
+export const quantity = (page: Page) => field(page, 'Quantity');
 
 /** Waits for the scanner to ask, then answers with a handheld scanner. */
 export async function answer(page: Page, prompt: string, code: string) {

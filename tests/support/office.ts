@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { button, card, field } from './dock';
+import { button, card, field } from './on-page';
 
 export async function fillIn(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
@@ -25,10 +25,6 @@ export async function changeLine(page: Page, sku: string, quantity: string) {
   await expect(field(page, 'Quantity')).toBeFocused();
   await field(page, 'Quantity').fill(quantity);
   await button(page, 'Change line').click();
-}
-
-export function answer(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseFile(page: Page, name: string, content: string | Buffer) {
