@@ -46,8 +46,10 @@ export function ListScreen<Item>(props: Props<Item>): ReactNode {
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
-        initialNumToRender={12}
-        windowSize={9}
+        // A phone's screenful at first, and the rest in small batches, which a scan never has to wait long for.
+        initialNumToRender={7}
+        maxToRenderPerBatch={5}
+        windowSize={5}
         // Clipping would detach the header's scanner, and take the keyboard from its fields.
         removeClippedSubviews={false}
         ListHeaderComponent={

@@ -23,7 +23,7 @@ export default function HomeScreen(): ReactNode {
   const [menuOpen, setMenuOpen] = useState(false);
   const [query, setQuery] = useState('');
   const organisation = useRecord('organisations', ORGANISATION_ID)?.name;
-  const unstocked = useRecords((records) => isAdmin && records.all('products').length === 0, [isAdmin]);
+  const unstocked = useRecords((records) => isAdmin && records.size('products') === 0, [isAdmin]);
   const update = useAppUpdate();
 
   function findStock(): void {

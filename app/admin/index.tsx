@@ -35,7 +35,7 @@ const MENU = {
 };
 
 export default function AdminScreen(): ReactNode {
-  const isNew = useRecords((records) => records.all('products').length === 0, []);
+  const isNew = useRecords((records) => records.size('products') === 0, []);
   return (
     <Screen title="Admin" sync>
       {isNew && (

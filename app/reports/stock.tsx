@@ -4,18 +4,19 @@ import { Segmented } from '@/components/choices';
 import { ListScreen } from '@/components/list-screen';
 import { ExportButton } from '@/components/reports/export-button';
 import { BinStockCard, ProductCard } from '@/components/stock/stock-cards';
-import { useRecords } from '@/lib/live/records';
-import type { Columns } from '@/lib/warehouse/reports/csv';
+import { currentRecords, useRecords } from '@/lib/live/records';
+import type { Product } from '@/lib/warehouse/records';
 import {
   BY_BIN_COLUMNS,
   BY_PRODUCT_COLUMNS,
   stockByBin,
   stockByProduct,
+  stockedProducts,
   type BinStock,
-  type ProductStock,
 } from '@/lib/warehouse/reports/stock-on-hand';
 
-type Line = ProductStock | BinStock;
+/** A product's card adds up its own stock, so only those in sight are added up. */
+type Line = Product | BinStock;
 
 const GROUPINGS = [
   { value: 'product', label: 'By product' },
@@ -24,27 +25,33 @@ const GROUPINGS = [
 
 export default function StockOnHandScreen(): ReactNode {
   const [by, setBy] = useState<'product' | 'bin'>('product');
-  const lines = useRecords((records): Line[] => (by === 'bin' ? stockByBin(records) : stockByProduct(records)), [by]);
-  const columns = (by === 'bin' ? BY_BIN_COLUMNS : BY_PRODUCT_COLUMNS) as Columns<Line>;
+  const lines = useRecords((records): Line[] => (by === 'bin' ? stockByBin(records) : stockedProducts(records)), [by]);
+  const exportButton =
+    by === 'bin' ? (
+      <ExportButton
+        key={by}
+        name="Stock by bin"
+        columns={BY_BIN_COLUMNS}
+        read={(write) => write(stockByBin(currentRecords()), (line) => line)}
+      />
+    ) : (
+      <ExportButton
+        key={by}
+        name="Stock by product"
+        columns={BY_PRODUCT_COLUMNS}
+        read={(write) => write(stockByProduct(currentRecords()), (line) => line)}
+      />
+    );
   return (
     <ListScreen
       title="Stock on hand"
       back="/reports"
       header={<Segmented label="Group" hideLabel options={GROUPINGS} value={by} onChange={setBy} />}
       items={lines}
-      keyOf={(line) => ('bin' in line ? line.bin.id : '') + line.product.id}
-      renderItem={(line) => ('bin' in line ? <BinStockCard stock={line} /> : <ProductCard product={line.product} />)}
+      keyOf={(line) => ('bin' in line ? line.bin.id + line.product.id : line.id)}
+      renderItem={(line) => ('bin' in line ? <BinStockCard stock={line} /> : <ProductCard product={line} />)}
       empty={{ title: 'No stock', message: 'Stock appears here once it is received or imported.' }}
-      footer={
-        lines.length > 0 && (
-          <ExportButton
-            key={by}
-            name={`Stock by ${by}`}
-            columns={columns}
-            read={(write) => write(lines, (line) => line)}
-          />
-        )
-      }
+      footer={lines.length > 0 && exportButton}
     />
   );
 }

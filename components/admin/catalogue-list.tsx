@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { useRecords } from '@/lib/live/records';
-import { sortedBy } from '@/lib/warehouse/ordering';
 import type { Tables } from '@/lib/warehouse/records';
 
 import { type CardFace, RecordList } from './record-list';
@@ -10,19 +9,18 @@ export type CatalogueTable = 'users' | 'products' | 'bins';
 
 type Props<T extends CatalogueTable> = {
   table: T;
-  sortKey: (row: Tables[T]) => string;
   face: (row: Tables[T]) => CardFace;
 };
 
 /** Users, products or bins: the active ones first. */
-export function CatalogueList<T extends CatalogueTable>({ table, sortKey, face }: Props<T>): ReactNode {
+export function CatalogueList<T extends CatalogueTable>({ table, face }: Props<T>): ReactNode {
   const [search, setSearch] = useState('');
   const rows = useRecords(
     (records) => {
-      const all = sortedBy(records.all(table), sortKey);
+      const all = records.inOrder(table);
       return [...all.filter(({ active }) => active), ...all.filter(({ active }) => !active)];
     },
-    [table, sortKey],
+    [table],
   );
   const faceOf = (row: Tables[T]): CardFace => ({
     ...face(row),

@@ -3,8 +3,9 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Segmented } from '@/components/choices';
 import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { useOlder } from '@/lib/live/older-records';
-import { currentRecords, useRecords } from '@/lib/live/records';
+import { useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
+import type { Holdings } from '@/lib/warehouse/indexes';
 import { LIMITS } from '@/lib/warehouse/limits';
 import { notHeld } from '@/lib/warehouse/lookups';
 import { byOrderAge } from '@/lib/warehouse/ordering';
@@ -57,8 +58,7 @@ export function OrderList({ table }: { table: OrderTable }): ReactNode {
   );
 }
 
-function faceOf(order: Order): CardFace {
-  const records = currentRecords();
+function faceOf(order: Order, records: Holdings): CardFace {
   const lines = linesOf(records, order).length;
   return {
     code: order.number,

@@ -4,7 +4,8 @@ import { type ComponentProps, type ReactNode, useDeferredValue, useMemo } from '
 import { Card } from '@/components/card';
 import { ListScreen } from '@/components/list-screen';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
-import { currentRecords } from '@/lib/live/records';
+import { currentRecords, useRecords } from '@/lib/live/records';
+import type { Holdings } from '@/lib/warehouse/indexes';
 import { NOUNS } from '@/lib/warehouse/lookups';
 import type { Tables } from '@/lib/warehouse/records';
 import { resolveBarcode, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
@@ -18,7 +19,7 @@ type Props<T extends AdminTable> = Pick<ComponentProps<typeof ListScreen>, 'head
   table: T;
   /** In the order to show them. */
   rows: Tables[T][];
-  face: (row: Tables[T]) => CardFace;
+  face: (row: Tables[T], records: Holdings) => CardFace;
   search: string;
   onSearch: (search: string) => void;
   emptyTitle?: string;
@@ -30,6 +31,12 @@ function recordOfCode(table: AdminTable, code: string): { id: string } | Verdict
     'product' in scanned ? scanned.product : 'bin' in scanned ? scanned.bin : 'order' in scanned ? scanned.order : null;
   if (found && currentRecords().get(table, found.id)) return found;
   return { ok: false, message: wrongCodeMessage(scanned, `Scan a ${NOUNS[table]}.`) };
+}
+
+type CardProps<Row> = { row: Row; face: (row: Row, records: Holdings) => CardFace; onPress: () => void };
+
+function RecordCard<Row>({ row, face, onPress }: CardProps<Row>): ReactNode {
+  return <Card {...useRecords((records) => face(row, records), [row, face])} onPress={onPress} />;
 }
 
 /** A searchable list whose rows open their form. */
@@ -58,7 +65,7 @@ export function RecordList<T extends AdminTable>(props: Props<T>): ReactNode {
       }}
       items={items}
       keyOf={({ id }) => id}
-      renderItem={(row) => <Card {...face(row)} onPress={() => open(row.id)} />}
+      renderItem={(row) => <RecordCard row={row} face={face} onPress={() => open(row.id)} />}
       empty={{
         icon,
         title: emptyTitle ?? `No ${title.toLowerCase()} yet`,

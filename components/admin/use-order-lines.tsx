@@ -42,7 +42,7 @@ function ProductSheet(props: { onPick: (productId: string) => void; onClose: () 
   const [options] = useState(() =>
     productOptions(
       currentRecords()
-        .all('products')
+        .inOrder('products')
         .filter(({ active }) => active),
     ),
   );
@@ -76,6 +76,7 @@ export function useOrderLines(initial: LineFields[], locked: boolean): OrderLine
   const [search, setSearch] = useState('');
   const [choosing, setChoosing] = useState(false);
   const [open, setOpen] = useState<{ product: Product; line?: LineFields } | null>(null);
+  const done = useRecords((records) => doneOn(records, open?.line), [open]);
 
   const shown = useMemo(() => {
     const products = lines.flatMap(({ productId }) => currentRecords().get('products', productId) ?? []);
@@ -131,7 +132,7 @@ export function useOrderLines(initial: LineFields[], locked: boolean): OrderLine
           <LineSheet
             product={open.product}
             qtyOrdered={open.line?.qtyOrdered}
-            done={doneOn(currentRecords(), open.line)}
+            done={done}
             onSave={(qty) => saveLine(open, qty)}
             onRemove={() => finish(lines.filter((each) => each !== open.line))}
             onClose={() => setOpen(null)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/card';
 import { openPack } from '@/components/links';
@@ -24,7 +24,7 @@ type Props = {
   packId?: string;
 };
 
-export function MovementCard({ movement, barcodes, packId }: Props): ReactNode {
+export const MovementCard = memo(function MovementCard({ movement, barcodes, packId }: Props): ReactNode {
   const row = useRecords((records) => logRow(records, movement, barcodes), [movement, barcodes]);
   const { type, qty, reason } = movement;
   const leadsTo = movement.packId !== packId ? movement.packId : type === 'split' ? movement.refId : null;
@@ -43,4 +43,4 @@ export function MovementCard({ movement, barcodes, packId }: Props): ReactNode {
       <Text variant="small">{`${timeInWords(movement.at)} · ${who}`}</Text>
     </Card>
   );
-}
+});

@@ -1,16 +1,14 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { PickerField, type PickerFieldProps, type PickerOption } from '@/components/picker';
 import { currentRecords, useRecords } from '@/lib/live/records';
-import type { Holdings } from '@/lib/warehouse/indexes';
-import { sortedBy } from '@/lib/warehouse/ordering';
 import type { Product } from '@/lib/warehouse/records';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
 
 type Props = Omit<PickerFieldProps, 'options' | 'valueOfCode'>;
 
-export function productOptions(products: Product[]): PickerOption[] {
-  return sortedBy(products, ({ sku }) => sku).map(({ id, sku, name }) => ({ value: id, label: sku, detail: name }));
+export function productOptions(products: readonly Product[]): PickerOption[] {
+  return products.map(({ id, sku, name }) => ({ value: id, label: sku, detail: name }));
 }
 
 /** A pack's label stands for its product too. */
@@ -20,12 +18,9 @@ export function productIdOfCode(code: string): string | undefined {
 }
 
 export function ProductPicker(props: Props): ReactNode {
-  const options = useRecords((records) => productOptions(records.all('products')), []);
+  const products = useRecords((records) => records.inOrder('products'), []);
+  const options = useMemo(() => productOptions(products), [products]);
   return <PickerField {...props} options={options} valueOfCode={productIdOfCode} />;
-}
-
-function binOptions(records: Holdings): PickerOption[] {
-  return sortedBy(records.all('bins'), ({ code }) => code).map(({ id, code }) => ({ value: id, label: code }));
 }
 
 function binIdOfCode(code: string): string | undefined {
@@ -34,6 +29,7 @@ function binIdOfCode(code: string): string | undefined {
 }
 
 export function BinPicker(props: Props): ReactNode {
-  const options = useRecords((records) => binOptions(records), []);
+  const bins = useRecords((records) => records.inOrder('bins'), []);
+  const options = useMemo(() => bins.map(({ id, code }) => ({ value: id, label: code })), [bins]);
   return <PickerField {...props} options={options} valueOfCode={binIdOfCode} />;
 }

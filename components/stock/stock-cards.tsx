@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/card';
 import { openBin, openProduct } from '@/components/links';
@@ -17,7 +17,7 @@ export function stockBadges({ product, receiving, picked }: ProductStock): Shown
   return badges;
 }
 
-export function ProductCard({ product }: { product: Product }): ReactNode {
+export const ProductCard = memo(function ProductCard({ product }: { product: Product }): ReactNode {
   const stock = useRecords((records) => stockOf(records, product), [product]);
   return (
     <Card
@@ -30,9 +30,9 @@ export function ProductCard({ product }: { product: Product }): ReactNode {
       onPress={() => openProduct(product.id)}
     />
   );
-}
+});
 
-export function BinCard({ bin }: { bin: Bin }): ReactNode {
+export const BinCard = memo(function BinCard({ bin }: { bin: Bin }): ReactNode {
   const packs = useRecords((records) => records.count('packsByBin', bin.id), [bin.id]);
   return (
     <Card
@@ -42,7 +42,7 @@ export function BinCard({ bin }: { bin: Bin }): ReactNode {
       onPress={() => openBin(bin.id)}
     />
   );
-}
+});
 
 /** So much of one product in one bin. `within` is the half that the screen already names. */
 export function BinStockCard({ stock, within }: { stock: BinStock; within?: 'bin' | 'product' }): ReactNode {

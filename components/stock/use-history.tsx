@@ -4,7 +4,8 @@ import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import type { ListScreen } from '@/components/list-screen';
 import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { useOlderMovements } from '@/lib/live/older-records';
-import { useRecords } from '@/lib/live/records';
+import { currentRecords, useRecords } from '@/lib/live/records';
+import { notHeld } from '@/lib/warehouse/lookups';
 import type { MovementFilter } from '@/lib/warehouse/protocol';
 import type { Movement } from '@/lib/warehouse/records';
 import { heldMovements, olderThan } from '@/lib/warehouse/reports/movement-log';
@@ -23,10 +24,10 @@ type HistoryList = Pick<
 export function useHistory(filter: MovementFilter, wanted = true): HistoryList {
   const held = useRecords((records) => (wanted ? heldMovements(records, filter) : []), [filter, wanted]);
   const older = useOlderMovements(olderThan(held, filter), wanted);
-  const items = useMemo(() => {
-    const pending = new Set(older.movements.length > 0 ? held.map(({ id }) => id) : []);
-    return held.concat(older.movements.filter(({ id }) => !pending.has(id)));
-  }, [held, older.movements]);
+  const items = useMemo(
+    () => held.concat(notHeld(currentRecords(), 'movements', older.movements)),
+    [held, older.movements],
+  );
   return {
     items,
     keyOf: (movement) => movement.id,

@@ -10,12 +10,14 @@ import type {
 import type { Movement, Tables } from '@/lib/warehouse/records';
 import { resolveBarcode, type Scanned } from '@/lib/warehouse/resolve-barcode';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { currentRecords, useHistoryComplete, useRecords } from './records';
 import { runningDevice, useLive } from './running-device';
 import { callServer, ServerError } from './server-calls';
 
 const EXPORT_PAGE = 5000;
+/** The server is asked once the typing has paused for this long. */
+const TYPING_PAUSE_MS = 250;
 
 export interface Older {
   loading: boolean;
@@ -36,24 +38,34 @@ function useRetryOnline(failed: boolean, retry: () => unknown): void {
   useEffect(() => void (online && failed && retry()), [online]);
 }
 
+function useIsTyping(text: string): boolean {
+  const [rested, setRested] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setRested(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text !== rested;
+}
+
 function usePages<P extends { next: string | null }>(
   path: string,
   query: Query,
   wanted: boolean,
 ): Older & { pages: P[] | undefined } {
   const enabled = !useHistoryComplete() && wanted;
+  const typing = useIsTyping(('q' in query && query.q) || '');
   const { data, isLoading, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [path, query],
     queryFn: ({ pageParam }) => callServer<P>('GET', path, { query: { ...query, before: pageParam ?? query.before } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
-    enabled,
+    enabled: enabled && !typing,
   });
   useRetryOnline(enabled && isError, refetch);
   const onLoad = (): void => void fetchNextPage({ cancelRefetch: false });
   return {
     pages: enabled ? data?.pages : undefined,
-    loading: isLoading,
+    loading: isLoading || (enabled && typing),
     offline: enabled && isError,
     more: enabled && hasNextPage ? { onLoad, loading: isFetchingNextPage } : null,
   };

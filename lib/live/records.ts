@@ -7,6 +7,7 @@ import type { Outcome } from '@/lib/warehouse/refusal';
 import { NavigationContext } from 'expo-router/react-navigation';
 import { useCallback, useContext, useMemo, useSyncExternalStore, type DependencyList } from 'react';
 import { useLive } from './running-device';
+import { isSameSelection } from './same-selection';
 
 const NOTHING = new MemoryRecords();
 
@@ -15,11 +16,23 @@ export function currentRecords(): Holdings {
   return useLive.getState().device?.store.records ?? NOTHING;
 }
 
-function recordsVersion(): number {
-  return useLive.getState().recordsVersion;
+/** Gives the selection for the records as they now are: the earlier one, while it says the same. */
+function selectionOf<T>(select: (records: Holdings) => T): () => T {
+  let last: { version: number; value: T } | undefined;
+  return () => {
+    const version = useLive.getState().recordsVersion;
+    if (last?.version !== version) {
+      const value = select(currentRecords());
+      last = { version, value: last && isSameSelection(last.value, value) ? last.value : value };
+    }
+    return last.value;
+  };
 }
 
-/** Selects again after each change to the records. A screen that is out of sight catches up when it comes back. */
+/**
+ * Selects again after each change to the records, and renders again if that gives something else.
+ * A screen that is out of sight catches up when it comes back.
+ */
 export function useRecords<T>(select: (records: Holdings) => T, deps: DependencyList): T {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
@@ -33,9 +46,9 @@ export function useRecords<T>(select: (records: Holdings) => T, deps: Dependency
     },
     [navigation],
   );
-  const version = useSyncExternalStore(subscribe, recordsVersion);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the linter checks `deps` against `select` at each caller
-  return useMemo(() => select(currentRecords()), [version, ...deps]);
+  const selection = useMemo(() => selectionOf(select), deps);
+  return useSyncExternalStore(subscribe, selection);
 }
 
 export function useRecord<T extends Table>(table: T, id: string | null | undefined): Tables[T] | undefined {

@@ -1,4 +1,5 @@
 import { barcodeKey, codeKey } from './barcodes';
+import type { OrderedTable } from './ordering';
 import type { Pack, Table, Tables } from './records';
 
 interface Index<T extends Table> {
@@ -51,6 +52,7 @@ export const INDEXES = {
   packsOnHandByProduct: index('packs', (pack) => (isOnHand(pack) ? pack.productId : null)),
   packsByReceipt: index('packs', (pack) => (pack.parentPackId ? null : pack.receiptId)),
   packsBySoLine: index('packs', (pack) => pack.soLineId),
+  packsByLot: index('packs', (pack) => pack.lot && pack.lot.toLowerCase()),
   packsToLabel: list('packs', (pack) => isOnHand(pack) && pack.labelSentAt === null),
   salesOrdersByStatus: index('salesOrders', (order) => order.status),
   cancelledOrdersWithPacks: list('salesOrders', (order) => order.status === 'cancelled' && order.packCount > 0),
@@ -75,5 +77,10 @@ export interface Records {
 export interface Holdings extends Records {
   find<I extends IndexName>(index: I, key: string): Indexed<I>[];
   count(index: IndexName, key: string): number;
+  /** The keys under which the index has anything. */
+  keys(index: IndexName): string[];
   all<T extends Table>(table: T): Tables[T][];
+  /** The same array until the table changes. */
+  inOrder<T extends OrderedTable>(table: T): readonly Tables[T][];
+  size(table: Table): number;
 }

@@ -1,5 +1,7 @@
 import { INDEXES, indexKey, type Holdings, type Indexed, type IndexName } from './indexes';
+import { ORDERS, type OrderedTable } from './ordering';
 import type { Change, Row, Table, Tables } from './records';
+import { SortedRows } from './sorted-rows';
 
 /** Most keys have one row, which is held bare: a Map for each would triple the cost of building an index. */
 type Buckets = Map<string, Row | Map<string, Row>>;
@@ -20,9 +22,10 @@ function unfile(buckets: Buckets, key: string, id: string): void {
 interface Shelf {
   rows: Map<string, Row>;
   indexes: [IndexName, Buckets][];
+  sorted: SortedRows<Row> | null;
 }
 
-/** Records in memory. An index is built when it is first read, and kept up from then on. */
+/** Records in memory. An index or an order is built when it is first read, and kept up from then on. */
 export class MemoryRecords implements Holdings {
   private readonly shelves: Partial<Record<Table, Shelf>> = {};
 
@@ -41,6 +44,16 @@ export class MemoryRecords implements Holdings {
     return bucket instanceof Map ? bucket.size : Number(bucket !== undefined);
   }
 
+  keys(index: IndexName): string[] {
+    return Array.from(this.buckets(index).keys());
+  }
+
+  inOrder<T extends OrderedTable>(table: T): readonly Tables[T][] {
+    const shelf = this.shelf(table);
+    shelf.sorted ??= new SortedRows(shelf.rows, ORDERS[table] as (a: Row, b: Row) => number);
+    return shelf.sorted.read() as readonly Tables[T][];
+  }
+
   all<T extends Table>(table: T): Tables[T][] {
     return Array.from(this.shelf(table).rows.values()) as Tables[T][];
   }
@@ -51,7 +64,8 @@ export class MemoryRecords implements Holdings {
 
   /** A null row deletes. */
   set(table: Table, id: string, row: Row | null): void {
-    const { rows, indexes } = this.shelf(table);
+    const { rows, indexes, sorted } = this.shelf(table);
+    sorted?.noteChange(id);
     const before = indexes.length > 0 ? rows.get(id) : undefined;
     if (row) rows.set(id, row);
     else rows.delete(id);
@@ -68,7 +82,7 @@ export class MemoryRecords implements Holdings {
   }
 
   private shelf(table: Table): Shelf {
-    return (this.shelves[table] ??= { rows: new Map(), indexes: [] });
+    return (this.shelves[table] ??= { rows: new Map(), indexes: [], sorted: null });
   }
 
   private buckets(index: IndexName): Buckets {

@@ -1,4 +1,4 @@
-import type { Pack, Rejection } from './records';
+import type { Bin, Movement, Pack, Product, Rejection, User } from './records';
 
 /** Code-point order: the same on every device, and far quicker than a collator. */
 export function compareText(a: string, b: string): number {
@@ -9,6 +9,17 @@ export function compareText(a: string, b: string): number {
 export function sortedBy<Row>(rows: Row[], key: (row: Row) => string): Row[] {
   return rows.sort((a, b) => compareText(key(a), key(b)));
 }
+
+/** The order in which each of these tables is listed. */
+export const ORDERS = {
+  users: (a: User, b: User) => compareText(a.displayName.toLowerCase(), b.displayName.toLowerCase()),
+  products: (a: Product, b: Product) => compareText(a.sku, b.sku),
+  bins: (a: Bin, b: Bin) => compareText(a.code, b.code),
+  /** Newest first, by the server's sequence and not by any clock. */
+  movements: (a: Movement, b: Movement) => b.seq - a.seq,
+};
+
+export type OrderedTable = keyof typeof ORDERS;
 
 /** Oldest first. Packs of one receipt keep the order of their labels. */
 export function byPackAge(a: Pack, b: Pack): number {

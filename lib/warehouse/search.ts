@@ -30,12 +30,16 @@ export function searchWords(search: string): string[] {
 /** Records never change in place, so each one's text is made once, not at every keystroke. */
 const texts = new WeakMap<object, string>();
 
-export function matching<T extends Table>(table: T, rows: Tables[T][], search: string): Tables[T][] {
+function remember(row: object, text: string): string {
+  texts.set(row, text);
+  return text;
+}
+
+export function matching<T extends Table>(table: T, rows: readonly Tables[T][], search: string): Tables[T][] {
   const words = searchWords(search);
-  if (words.length === 0) return rows;
+  if (words.length === 0) return rows.slice();
   return rows.filter((row) => {
-    const text = texts.get(row) ?? searchText(table, row);
-    texts.set(row, text);
+    const text = texts.get(row) ?? remember(row, searchText(table, row));
     return words.every((word) => text.includes(word));
   });
 }

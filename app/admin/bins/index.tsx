@@ -2,15 +2,11 @@ import type { ReactNode } from 'react';
 
 import { CatalogueList } from '@/components/admin/catalogue-list';
 import { isSystemBin } from '@/lib/warehouse/founding';
-import type { Bin } from '@/lib/warehouse/records';
-
-const byCode = ({ code }: Bin): string => code;
 
 export default function BinsScreen(): ReactNode {
   return (
     <CatalogueList
       table="bins"
-      sortKey={byCode}
       face={({ id, code, zone, kind }) => ({
         code,
         detail: zone && `Zone ${zone}`,

@@ -33,7 +33,7 @@ export function suggestBin(records: Holdings, pack: Pack): Suggestion | undefine
   const holds = last && takes(last) && holding.has(last.id) ? last : firstByCode(Array.from(holding, binOf), takes);
   if (holds) return { bin: holds, why: 'holds' };
   if (last && takes(last)) return { bin: last, why: 'held' };
-  const empty = firstByCode(records.all('bins'), (bin) => takes(bin) && records.count('packsByBin', bin.id) === 0);
+  const empty = records.inOrder('bins').find((bin) => takes(bin) && records.count('packsByBin', bin.id) === 0);
   return empty && { bin: empty, why: 'empty' };
 }
 

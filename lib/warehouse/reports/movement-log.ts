@@ -2,16 +2,18 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { Holdings } from '@/lib/warehouse/indexes';
 import { userNameOf } from '@/lib/warehouse/lookups';
 import { matchesFilter } from '@/lib/warehouse/movement-filter';
+import { ORDERS } from '@/lib/warehouse/ordering';
 import type { MovementFilter } from '@/lib/warehouse/protocol';
 import { UNCONFIRMED_SEQ, type Movement } from '@/lib/warehouse/records';
 import type { Columns } from './csv';
 
-/** The device's own Movements that fit the filter. Newest first, by the server's sequence and not by any clock. */
-export function heldMovements(records: Holdings, filter: MovementFilter): Movement[] {
+/** The device's own Movements that fit the filter. Newest first. */
+export function heldMovements(records: Holdings, filter: MovementFilter): readonly Movement[] {
+  if (!Object.values(filter).some(Boolean)) return records.inOrder('movements');
   return records
     .all('movements')
     .filter((movement) => matchesFilter(movement, filter))
-    .sort((a, b) => b.seq - a.seq);
+    .sort(ORDERS.movements);
 }
 
 /** The server's search for what lies below those held Movements. */

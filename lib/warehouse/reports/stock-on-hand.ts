@@ -29,10 +29,12 @@ export function stockOf(records: Holdings, product: Product): ProductStock {
 }
 
 /** Every active product, also with none in stock, and any other that still has some. By SKU. */
+export function stockedProducts(records: Holdings): Product[] {
+  return records.inOrder('products').filter((product) => product.active || stockOf(records, product).qty > 0);
+}
+
 export function stockByProduct(records: Holdings): ProductStock[] {
-  return sortedBy(records.all('products'), (product) => product.sku)
-    .map((product) => stockOf(records, product))
-    .filter(({ product, qty }) => product.active || qty > 0);
+  return stockedProducts(records).map((product) => stockOf(records, product));
 }
 
 export const BY_PRODUCT_COLUMNS: Columns<ProductStock> = {
