@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 
-import { OrderList } from '@/components/floor/order-list';
+import { OrderQueue } from '@/components/floor/order-queue';
 import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
 
 const TO_DISPATCH: SalesOrderStatus[] = ['picked'];
@@ -13,7 +13,7 @@ async function verify({ id }: SalesOrder): Promise<void> {
 
 export default function DispatchListScreen(): ReactNode {
   return (
-    <OrderList
+    <OrderQueue
       title="Dispatch"
       statuses={TO_DISPATCH}
       onOpen={verify}

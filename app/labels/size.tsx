@@ -15,9 +15,8 @@ import { usePrintJob } from '@/components/printing/use-print-job';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useLeaveGuard } from '@/components/use-leave-guard';
-import { makePdf } from '@/lib/device/pdf';
 import { printPages } from '@/lib/device/print';
-import { shareFile } from '@/lib/device/share';
+import { sharePdf } from '@/lib/device/share-pdf';
 import { SAMPLE_LABEL } from '@/lib/printing/labels/label';
 import { layOutTestPage } from '@/lib/printing/labels/lay-out';
 import { mediaOf, stockOf } from '@/lib/printing/labels/settings';
@@ -67,8 +66,6 @@ export default function LabelSizeScreen(): ReactNode {
     title: 'Label test page',
     pages: layOutTestPage({ ...settings, size: size ?? settings.size }),
   });
-  const shareTestPage = async (): Promise<void> =>
-    shareFile({ name: 'Label test page', type: 'pdf', content: await makePdf(testPage()) });
 
   return (
     <Screen
@@ -106,7 +103,7 @@ export default function LabelSizeScreen(): ReactNode {
               kind="secondary"
               label="Share test PDF"
               busy={running === 'pdf'}
-              onPress={() => run('pdf', shareTestPage)}
+              onPress={() => run('pdf', () => sharePdf(testPage()))}
             />
           </Columns>
         </>

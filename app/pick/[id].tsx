@@ -16,9 +16,8 @@ import { Scanner } from '@/components/scanner/scanner';
 import { SectionHeading } from '@/components/section-heading';
 import { useRecord, useRecords } from '@/lib/live/records';
 import { isOnTheFloor } from '@/lib/warehouse/queries/orders';
-import { linesInWorkOrder } from '@/lib/warehouse/queries/pick-task';
+import { linesComplete, linesInWorkOrder } from '@/lib/warehouse/queries/pick-task';
 import type { SalesOrder } from '@/lib/warehouse/records';
-import { remaining } from '@/lib/warehouse/rules/picking';
 import { counted, figure } from '@/lib/warehouse/wording';
 
 export default function PickTaskScreen(): ReactNode {
@@ -39,7 +38,7 @@ function PickTask({ order }: { order: SalesOrder }): ReactNode {
   const focused = useIsFocused();
   const picking = order.status !== 'picked';
   const released = order.releasedShortReason !== null;
-  const done = lines.filter((line) => remaining(line) === 0).length;
+  const done = linesComplete(lines);
 
   return (
     <ListScreen

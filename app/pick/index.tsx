@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 
-import { OrderList } from '@/components/floor/order-list';
+import { OrderQueue } from '@/components/floor/order-queue';
 import { performAndToast } from '@/components/outcomes';
 import { startPick } from '@/lib/warehouse/actions/picking';
 import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
@@ -15,7 +15,7 @@ async function startOrResume({ id }: SalesOrder): Promise<void> {
 
 export default function PickListScreen(): ReactNode {
   return (
-    <OrderList
+    <OrderQueue
       title="Pick"
       statuses={TO_PICK}
       onOpen={startOrResume}

@@ -11,13 +11,13 @@ import { PackCard } from '@/components/stock/pack-card';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useRecords } from '@/lib/live/records';
 import { adjustPack, countedQuantity } from '@/lib/warehouse/actions/storing';
-import { reason, typedNumber } from '@/lib/warehouse/fields';
+import { reason, typed, typedNumber } from '@/lib/warehouse/fields';
 import { isOnHand } from '@/lib/warehouse/indexes';
 import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
 import type { Pack } from '@/lib/warehouse/records';
 import { figure } from '@/lib/warehouse/wording';
 
-import { typed, useAdminForm } from './use-admin-form';
+import { useAdminForm } from './use-admin-form';
 
 const schema = z.object({ qty: typed(countedQuantity), reason });
 

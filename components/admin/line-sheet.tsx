@@ -8,9 +8,7 @@ import { Card } from '@/components/card';
 import { FormNumber } from '@/components/form-fields';
 import { Sheet } from '@/components/sheet';
 import type { Product } from '@/lib/warehouse/records';
-import { quantity } from '@/lib/warehouse/fields';
-
-import { typed } from './use-admin-form';
+import { quantity, typed } from '@/lib/warehouse/fields';
 
 type Props = {
   product: Product;

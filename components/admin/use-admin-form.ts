@@ -6,13 +6,7 @@ import { z } from 'zod';
 import { signalRefusal } from '@/lib/device/haptics';
 import { perform } from '@/lib/live/records';
 import type { Action } from '@/lib/warehouse/actions/scene';
-import { typedNumber } from '@/lib/warehouse/fields';
 import type { Outcome } from '@/lib/warehouse/refusal';
-
-/** A number field holds what was typed, for the field's own rule to judge. */
-export function typed<T>(schema: z.ZodType<T, number>): z.ZodType<T, string> {
-  return z.string().transform(typedNumber).pipe(schema);
-}
 
 interface AdminForm<Typed extends FieldValues, Checked> extends UseFormReturn<Typed, unknown, Checked> {
   /** Why the last save failed, where no field is at fault. */

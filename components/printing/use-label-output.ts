@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { makePdf } from '@/lib/device/pdf';
 import { printPages } from '@/lib/device/print';
 import { shareFile } from '@/lib/device/share';
+import { sharePdf } from '@/lib/device/share-pdf';
 import { perform } from '@/lib/live/records';
 import type { Label } from '@/lib/printing/labels/label';
 import { layOutLabels, type JobOptions } from '@/lib/printing/labels/lay-out';
@@ -56,7 +56,7 @@ export function useLabelOutput({ labels, settings, ...options }: LabelJob): Labe
       }),
     sharePdf: () =>
       run('pdf', async (onProgress) => {
-        await shareFile({ name: title, type: 'pdf', content: await makePdf(printout(), onProgress) });
+        await sharePdf(printout(), onProgress);
         await recordSent('in the PDF');
       }),
     shareZpl: (dpi) =>

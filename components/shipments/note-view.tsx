@@ -7,9 +7,8 @@ import { Columns } from '@/components/columns';
 import { Notice } from '@/components/notice';
 import { jobButtonState, usePrintJob } from '@/components/printing/use-print-job';
 import { Screen } from '@/components/screen';
-import { makePdf } from '@/lib/device/pdf';
 import { printPages } from '@/lib/device/print';
-import { shareFile } from '@/lib/device/share';
+import { sharePdf } from '@/lib/device/share-pdf';
 import type { NoteCopy } from '@/lib/printing/note/copy';
 import { layOutNote } from '@/lib/printing/note/lay-out';
 
@@ -25,10 +24,7 @@ export function NoteView({ copy, notice, children }: Props): ReactNode {
   const { run, running, progress, problem } = usePrintJob();
 
   const print = (): Promise<void> => run('print', () => printPages(printout));
-  const share = (): Promise<void> =>
-    run('pdf', async (onProgress) =>
-      shareFile({ name: printout.title, type: 'pdf', content: await makePdf(printout, onProgress) }),
-    );
+  const share = (): Promise<void> => run('pdf', (onProgress) => sharePdf(printout, onProgress));
 
   return (
     <Screen

@@ -63,8 +63,13 @@ export function quantity(label: string, least = 1): z.ZodNumber {
 }
 
 /** What a person typed, as a number for `quantity` to judge. Anything but plain digits is NaN: no "1e3" or "0x10". */
-export function typedNumber(typed: string): number {
-  return /^\s*-?\d+\s*$/.test(typed) ? Number(typed) : NaN;
+export function typedNumber(digits: string): number {
+  return /^\s*-?\d+\s*$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** A number field holds what was typed, for the field's own rule to judge. */
+export function typed<T>(schema: z.ZodType<T, number>): z.ZodType<T, string> {
+  return z.string().transform(typedNumber).pipe(schema);
 }
 
 export const reason = text('A reason', LIMITS.address);

@@ -1,6 +1,6 @@
 import type { Records } from './indexes';
 import { compareText } from './ordering';
-import type { POLine, SOLine, Table, Tables } from './records';
+import type { Pack, POLine, SalesOrder, SOLine, Table, Tables } from './records';
 import { refuse } from './refusal';
 
 export const NOUNS: Record<Table, string> = {
@@ -41,6 +41,12 @@ export function binCodeOf(records: Records, binId: string | null): string {
 
 export function userNameOf(records: Records, userId: string): string {
   return records.get('users', userId)?.displayName ?? 'Unknown user';
+}
+
+/** The order that the pack was picked for, also once it has left. */
+export function salesOrderOf(records: Records, pack: Pack): SalesOrder | undefined {
+  const line = pack.soLineId ? records.get('soLines', pack.soLineId) : undefined;
+  return line && records.get('salesOrders', line.soId);
 }
 
 /** Two admins may add a line at the same position offline, so the id breaks ties. */

@@ -1,5 +1,6 @@
 import { format, parseISO } from 'date-fns';
 import { isOnHand, LISTED, type Holdings } from '@/lib/warehouse/indexes';
+import { salesOrderOf } from '@/lib/warehouse/lookups';
 import type { Pack } from '@/lib/warehouse/records';
 import { inReceiptOrder } from './subject';
 
@@ -28,8 +29,7 @@ function latestChange(packs: Pack[]): number {
 }
 
 function whyWaiting(records: Holdings, pack: Pack): string {
-  const line = pack.soLineId ? records.get('soLines', pack.soLineId) : undefined;
-  const order = line && records.get('salesOrders', line.soId);
+  const order = salesOrderOf(records, pack);
   if (order) return `Picked for ${order.number}`;
   if (pack.qtyBooked !== pack.qty) return 'Split or adjusted';
   return pack.poNumber ? `Received on ${pack.poNumber}` : 'Opening stock';

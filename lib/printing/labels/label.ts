@@ -1,5 +1,6 @@
 import { dayInWords } from '@/lib/warehouse/days';
 import type { Holdings } from '@/lib/warehouse/indexes';
+import { salesOrderOf } from '@/lib/warehouse/lookups';
 import type { Bin, Pack } from '@/lib/warehouse/records';
 import { figure } from '@/lib/warehouse/wording';
 
@@ -31,7 +32,7 @@ export type Label = PackLabel | BinLabel;
 export function packLabel(records: Holdings, pack: Pack): PackLabel | undefined {
   const product = records.get('products', pack.productId);
   if (!product) return undefined;
-  const line = pack.soLineId ? records.get('soLines', pack.soLineId) : undefined;
+
   return {
     kind: 'pack',
     id: pack.id,
@@ -45,7 +46,7 @@ export function packLabel(records: Holdings, pack: Pack): PackLabel | undefined 
     position: pack.position && pack.positionOf ? `${figure(pack.position)} of ${figure(pack.positionOf)}` : null,
     lot: pack.lot,
     expiry: pack.expiry && dayInWords(pack.expiry),
-    soNumber: (line && records.get('salesOrders', line.soId)?.number) ?? null,
+    soNumber: salesOrderOf(records, pack)?.number ?? null,
   };
 }
 

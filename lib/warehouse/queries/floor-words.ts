@@ -1,5 +1,5 @@
 import { isOnHand, type Records } from '@/lib/warehouse/indexes';
-import { binCodeOf, skuOf } from '@/lib/warehouse/lookups';
+import { binCodeOf, salesOrderOf, skuOf } from '@/lib/warehouse/lookups';
 import type { Pack, SalesOrder } from '@/lib/warehouse/records';
 import { refuse } from '@/lib/warehouse/refusal';
 import { type Scanned, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
@@ -11,8 +11,7 @@ export function goodsOf(records: Records, { qty, productId }: Pick<Pack, 'qty' |
 }
 
 export function orderPickedFor(records: Records, pack: Pack): SalesOrder | undefined {
-  const line = pack.status === 'picked' && pack.soLineId ? records.get('soLines', pack.soLineId) : undefined;
-  return line && records.get('salesOrders', line.soId);
+  return pack.status === 'picked' ? salesOrderOf(records, pack) : undefined;
 }
 
 /** Follows the pack's barcode in a sentence: "is booked in A-01-03, holding 6". */

@@ -52,6 +52,10 @@ export function linesServedBy(records: Records, soId: string, binId: string): SO
   return soLinesOf(records, soId).filter((line) => remaining(line) > 0 && here.has(line.productId));
 }
 
+export function linesComplete(lines: readonly SOLine[]): number {
+  return lines.filter((line) => remaining(line) === 0).length;
+}
+
 /** What can be picked in the scanned bin comes first, and finished lines last. */
 export function linesInWorkOrder(records: Records, soId: string, binId: string | null): SOLine[] {
   const here = new Set(binId ? linesServedBy(records, soId, binId) : []);

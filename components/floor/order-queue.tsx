@@ -11,10 +11,9 @@ import { currentRecords, useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
 import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
 import { NEEDS_ATTENTION, needsAttention } from '@/lib/warehouse/queries/orders';
-import { salesOrdersWith } from '@/lib/warehouse/queries/pick-task';
+import { linesComplete, salesOrdersWith } from '@/lib/warehouse/queries/pick-task';
 import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
 import { resolveBarcode, wrongCodeMessage } from '@/lib/warehouse/resolve-barcode';
-import { remaining } from '@/lib/warehouse/rules/picking';
 import { matching } from '@/lib/warehouse/search';
 import { SALES_ORDER_STATUSES } from '@/lib/warehouse/statuses';
 import { counted } from '@/lib/warehouse/wording';
@@ -23,7 +22,7 @@ type Open = (order: SalesOrder) => Promise<void>;
 type Props = { title: string; statuses: SalesOrderStatus[]; empty: EmptyStateProps; onOpen: Open };
 
 /** The sales orders that wait for one job, oldest first. */
-export function OrderList({ title, statuses, empty, onOpen }: Props): ReactNode {
+export function OrderQueue({ title, statuses, empty, onOpen }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const orders = useRecords((records) => salesOrdersWith(records, statuses), [statuses]);
 
@@ -55,17 +54,17 @@ export function OrderList({ title, statuses, empty, onOpen }: Props): ReactNode 
       }
       items={matching('salesOrders', orders, search)}
       keyOf={(order) => order.id}
-      renderItem={(order) => <OrderCard order={order} onOpen={onOpen} />}
+      renderItem={(order) => <QueuedOrder order={order} onOpen={onOpen} />}
       empty={empty}
     />
   );
 }
 
-const OrderCard = memo(function OrderCard({ order, onOpen }: { order: SalesOrder; onOpen: Open }): ReactNode {
+const QueuedOrder = memo(function QueuedOrder({ order, onOpen }: { order: SalesOrder; onOpen: Open }): ReactNode {
   const lines = useRecords((records) => records.find('soLinesByOrder', order.id), [order.id]);
   const rejected = useRecords((records) => needsAttention(records, order.id), [order.id]);
   const { press } = useSinglePress(() => onOpen(order));
-  const done = lines.filter((line) => remaining(line) === 0).length;
+  const done = linesComplete(lines);
   const badges: BadgeProps[] = [SALES_ORDER_STATUSES[order.status]];
   if (order.releasedShortReason !== null) badges.push({ label: 'Released short', tone: 'warning' });
   if (rejected) badges.push(NEEDS_ATTENTION);
