@@ -8,7 +8,7 @@ const useIsNewest = createUseIsNewest();
 
 /**
  * Shows toasts and dialogs. The app has one host and each sheet another, and the newest speaks: nothing drawn
- * beneath a sheet can be seen, and iOS presents a second modal only from within the first.
+ * beneath a sheet can be seen.
  */
 export function MessageHost(): ReactNode {
   if (!useIsNewest()) return null;

@@ -1,21 +1,11 @@
 import { type Context, createContext, type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  type ViewStyle,
-  VirtualizedList,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, type ViewStyle, VirtualizedList } from 'react-native';
 
 import { colors } from '@/lib/theme';
 
-import { createUseIsNewest } from './newest';
+import { OverlayWindow } from './overlay-window';
 
-const useIsOnTop = createUseIsNewest();
-
-/** In the browser, a list in a modal takes itself for part of the list that opened it, and would not scroll. */
+/** A list in an overlay takes itself for part of the list that opened it, and would not scroll. */
 const EnclosingList = VirtualizedList.contextType as Context<null>;
 
 /** How many overlays enclose a part. Scans go to the deepest one. */
@@ -26,24 +16,15 @@ type Props = { label: string; onClose: () => void; style: ViewStyle; children: R
 /** The dimmed layer beneath a sheet, dialog or drawer. A tap on it, Back or Escape closes it. */
 export function Overlay({ label, onClose, style, children }: Props): ReactNode {
   const depth = useContext(OverlayDepth);
-  const covered = !useIsOnTop();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={Platform.OS === 'web' && covered}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <OverlayWindow label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
         <OverlayDepth value={depth + 1}>
           <EnclosingList value={null}>{children}</EnclosingList>
         </OverlayDepth>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayWindow>
   );
 }
 
