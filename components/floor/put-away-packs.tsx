@@ -10,6 +10,7 @@ import { colors, radii, space } from '@/lib/theme';
 import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
 import { suggestBin, type Suggestion } from '@/lib/warehouse/queries/put-away';
 import type { Pack, SalesOrder } from '@/lib/warehouse/records';
+import { restOrderOf } from '@/lib/warehouse/rules/sales-orders';
 
 const WHY: Record<Suggestion['why'], string> = {
   holds: 'It holds this product.',
@@ -17,19 +18,22 @@ const WHY: Record<Suggestion['why'], string> = {
   empty: 'It is empty.',
 };
 
-function putBackWarning({ number, status }: SalesOrder): string {
-  return status === 'cancelled'
-    ? `${number} was cancelled. Scan a bin to put this pack back.`
-    : `Picked for ${number}. Scanning a bin takes it off that order and reopens its line.`;
+function putBackWarning({ number, status }: SalesOrder, rest: SalesOrder | undefined): string {
+  if (status === 'cancelled') return `${number} was cancelled. Scan a bin to put this pack back.`;
+  const takesOff = `Picked for ${number}. Scanning a bin takes it off that order`;
+  return rest
+    ? `${takesOff}, which stays released short. To send these goods, an administrator adds them to ${rest.number}.`
+    : `${takesOff} and reopens its line.`;
 }
 
 /** The scanned pack, and where it could go. */
 export function PackInHand({ pack, onCancel }: { pack: Pack; onCancel: () => void }): ReactNode {
   const suggestion = useRecords((records) => suggestBin(records, pack), [pack]);
   const order = useRecords((records) => orderPickedFor(records, pack), [pack]);
+  const rest = useRecords((records) => order && restOrderOf(records, order), [order]);
   return (
     <>
-      {order && <Notice tone="warning" message={putBackWarning(order)} />}
+      {order && <Notice tone="warning" message={putBackWarning(order, rest)} />}
       <PackCard testID="in-hand" pack={pack} tone="info" onPress={undefined}>
         <View style={styles.suggestion}>
           <View style={styles.words}>

@@ -169,6 +169,28 @@ describe('dispatching', () => {
     expect(w.dispatch(order).note.lines).toMatchObject([{ ordered: 10, sent: 8 }]);
   });
 
+  test('a shortfall that has its own order is not picked again when every pack is put back', () => {
+    const order = w.salesOrder('SO-1', [[bolt, 10]]);
+    const picked = w.pick(order, w.stock(bolt, bin, 8)[0]!);
+    w.act(orders.releaseShort(order.id, 'Out of stock'));
+    const restId = w.act(orders.orderTheRest(order.id));
+    w.act(putAway(picked, bin));
+    expect(w.refusal(startPick(order.id)).code).toBe('order_closed');
+
+    w.act(orders.cancelSalesOrder(restId));
+    w.act(orders.resumePicking(order.id));
+    expect(w.get('salesOrders', order.id).status).toBe('picking');
+  });
+
+  test('a pack that is put back reopens its line once the order for the rest is cancelled', () => {
+    const order = w.salesOrder('SO-1', [[bolt, 10]]);
+    const [picked] = w.stock(bolt, bin, 8, 4).map((pack) => w.pick(order, pack));
+    w.act(orders.releaseShort(order.id, 'Out of stock'));
+    w.act(orders.cancelSalesOrder(w.act(orders.orderTheRest(order.id))));
+    w.act(putAway(picked!, bin));
+    expect(w.get('salesOrders', order.id)).toMatchObject({ status: 'picking', releasedShortReason: null });
+  });
+
   test('a shipment keeps its revisions, and only moves forward', () => {
     const order = w.salesOrder('SO-1', [[bolt, 4]]);
     w.pick(order, w.stock(bolt, bin, 4)[0]!);

@@ -17,7 +17,7 @@ import {
   type Route,
 } from './packs';
 import { rememberBin } from './products';
-import { requireUnfinished } from './sales-orders';
+import { requireUnfinished, restOrderOf } from './sales-orders';
 
 export function remaining(line: SOLine): number {
   return line.qtyOrdered - line.qtyPicked;
@@ -138,7 +138,7 @@ export function changePicked(booking: Booking, pack: Pack, change: number): void
   booking.update('soLines', line, { qtyPicked: line.qtyPicked + change });
   const packCount = order.packCount - Number(pack.qty + change === 0);
   // Picking resumes, unless the shortfall has its own order by now: that would be sent twice.
-  const staysReleased = packCount > 0 && (change > 0 || order.restOrderId !== null);
+  const staysReleased = change > 0 || restOrderOf(booking, order) !== undefined;
   booking.update('salesOrders', order, {
     packCount,
     releasedShortReason: staysReleased ? order.releasedShortReason : null,
