@@ -3,6 +3,7 @@ import { Draft } from './draft';
 import { bodyOf, type Entry } from './entries';
 import type { Records } from './indexes';
 import { LoadedRecords, type RecordSource } from './loaded-records';
+import { orderConcerned } from './order-concerned';
 import type { Answer } from './protocol';
 import { readPush, type PushedAction } from './pushed-actions';
 import type { Change, Rejection, Row, User } from './records';
@@ -39,15 +40,6 @@ export interface Batch {
   newAnswers: StoredAnswer[];
   changes: (Change & { before: Row | undefined })[];
   lastSeq: number;
-}
-
-function orderOf(records: Records, entries: Entry[]): string | null {
-  for (const body of entries.map(bodyOf)) {
-    if ('poId' in body) return body.poId;
-    if ('soId' in body) return body.soId;
-    if ('type' in body && body.type === 'pick' && body.refId) return records.get('soLines', body.refId)?.soId ?? null;
-  }
-  return null;
 }
 
 /** One run of a push over the records loaded so far. */
@@ -135,7 +127,7 @@ class Pass {
       reason: refusal.code,
       message: refusal.message,
       entries: kept,
-      orderId: orderOf(this.records, kept),
+      orderId: orderConcerned(this.records, kept),
       rejectedSeq: this.lastSeq,
       wasApplied: kept[0]?.answeredBefore === 'applied',
       settled: null,

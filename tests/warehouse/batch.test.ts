@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { undoReceipt } from '@/lib/warehouse/actions/receiving';
 import { updateRecord } from '@/lib/warehouse/actions/records';
 import { settleRejection } from '@/lib/warehouse/actions/settling';
 import { adjustPack, putAway } from '@/lib/warehouse/actions/storing';
 import { settleBatch, type BatchSource, type StoredAnswer } from '@/lib/warehouse/batch';
 import { bodyOf, type Entry } from '@/lib/warehouse/entries';
 import { LISTED } from '@/lib/warehouse/indexes';
-import { poLinesOf } from '@/lib/warehouse/lookups';
+import { poLinesOf, soLinesOf } from '@/lib/warehouse/lookups';
 import type { Bin, Product, User } from '@/lib/warehouse/records';
 import { TestWarehouse } from '@/tests/support/warehouse';
 
@@ -191,4 +192,17 @@ test('after a restore, scans come back in whichever order the devices resend the
   await push(resent(first.takeEntries()));
   expect(server.get('packs', pack!.id).status).toBe('picked');
   expect(open()).toEqual([]);
+});
+
+test('a rejected change of a line, and a rejected undo of a receipt, each warn on their order', async () => {
+  const purchase = server.purchaseOrder('PO-1', [[bolt, 10]]);
+  const sale = server.salesOrder('SO-1', [[bolt, 10]]);
+  const [pack] = server.receive(purchase, 10);
+  const desk = server.fork();
+  desk.act(updateRecord('soLines', soLinesOf(desk.records, sale.id)[0]!, { qtyOrdered: 4 }));
+  desk.act(undoReceipt([pack!], 'Typed twice'));
+  server.act(putAway(pack!, bin));
+  server.pick(sale, pack!);
+  await push(desk.takeEntries());
+  expect(open().map(({ orderId }) => orderId)).toEqual([sale.id, purchase.id]);
 });
