@@ -64,6 +64,38 @@ test('an unreachable server is reported, and asking again works once it is back'
   await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
 });
 
+async function openLink(page, server, email) {
+  await server.ok('POST', '/auth/request', { body: { email } });
+  await page.goto(`/sign-in#${new URLSearchParams({ email, code: server.codeFor(email) })}`);
+}
+
+test("a colleague's link, opened at a shared desk, offers to change who is signed in", async ({
+  device,
+  server,
+  warehouse,
+}) => {
+  const picker = warehouse.user('picker1@example.com');
+  const page = await device();
+  await openLink(page, server, picker.email);
+  await page
+    .getByRole('dialog', { name: `Sign in as ${picker.email}?` })
+    .getByRole('button', { name: 'Sign in' })
+    .click();
+  await expect(page.getByRole('button', { name: /^Admin/ })).toHaveCount(0);
+  await expectSync(page, 'Synced');
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await expect(page.getByRole('dialog', { name: 'Menu' })).toContainText(picker.email);
+});
+
+test('a link that was opened while signed in does not undo the next sign-out', async ({ device, server }) => {
+  const page = await device();
+  await openLink(page, server, server.adminEmail);
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog', { name: 'Sign out?' }).getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('textbox', { name: 'Work e-mail' })).toHaveValue('');
+});
+
 const withMail = test.extend<{ mail: { port: number; texts: string[]; down: boolean } }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   mail: async ({}, use) => {
