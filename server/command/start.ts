@@ -19,7 +19,7 @@ async function welcome({ url, networkUrl, warehouse }: RunningServer, settings: 
 
 /** npm passes SIGTERM only to the shell that it started us with, which ends and would leave the server running. */
 function whenNpmEnds(stop: () => void): void {
-  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  if (!['start', 'demo', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return;
   const shell = process.ppid;
   const watch = setInterval(() => {
     if (process.ppid === shell) return;
