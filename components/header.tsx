@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, space } from '@/lib/theme';
@@ -29,7 +29,14 @@ export function goBack(fallback: Href = '/'): void {
   else router.replace(fallback);
 }
 
-export function Header({ title, back = '/', leading, action, count, sync }: HeaderProps): ReactNode {
+export const Header = memo(function Header({
+  title,
+  back = '/',
+  leading,
+  action,
+  count,
+  sync,
+}: HeaderProps): ReactNode {
   const narrow = useWindowDimensions().width < 480;
   const crowded = narrow && title.length > (sync ? 9 : 14);
   return (
@@ -62,7 +69,7 @@ export function Header({ title, back = '/', leading, action, count, sync }: Head
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

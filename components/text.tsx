@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as PlainText, type TextProps } from 'react-native';
+import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 
 import { tones, type } from '@/lib/theme';
 import type { Tone } from '@/lib/warehouse/statuses';
@@ -10,7 +10,10 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: Props):
   return (
     <PlainText
       {...rest}
-      style={[type[variant], tone && { color: tones[tone].ink }, center && { textAlign: 'center' }, style]}
+      style={[styles[variant], tone && { color: tones[tone].ink }, center && styles.center, style]}
     />
   );
 }
+
+// A browser turns these into classes once. A plain object would be worked through again for each text.
+const styles = StyleSheet.create({ ...type, center: { textAlign: 'center' } });

@@ -56,7 +56,7 @@ function Sources({ productId, left, binId }: { productId: string; left: number; 
   return (
     <>
       {shown.map((source) => (
-        <Source key={source.bin.id} source={source} here={source.bin.id === binId} />
+        <Source key={source.bin.id} {...source} here={source.bin.id === binId} />
       ))}
       {shown.length < sources.length && (
         <Button
@@ -78,7 +78,7 @@ function Sources({ productId, left, binId }: { productId: string; left: number; 
   );
 }
 
-function Source({ source: { bin, qty, packs, oldest }, here }: { source: PickSource; here: boolean }): ReactNode {
+const Source = memo(function Source({ bin, qty, packs, oldest, here }: PickSource & { here: boolean }): ReactNode {
   const badges = lotBadges(oldest);
   return (
     <View testID="pick-source" style={[styles.source, here && styles.here]}>
@@ -104,7 +104,7 @@ function Source({ source: { bin, qty, packs, oldest }, here }: { source: PickSou
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   source: {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { messageOf } from '@/components/toast';
 import { signalAccepted, signalRefusal } from '@/lib/device/haptics';
@@ -52,8 +52,8 @@ export function useScanQueue(onScan: ScanHandler, onResult: (result: ScanResult)
     void handle(next.id, next.code);
   }, [next]);
 
-  return (code) => {
+  return useCallback((code) => {
     const scan = { id: ++counts.current.queued, code: code.trim() };
     setWaiting((scans) => [...scans, scan]);
-  };
+  }, []);
 }

@@ -3,7 +3,7 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
@@ -23,7 +23,7 @@ const onOrOff = z.boolean();
 type Props = { active: boolean; onCode: (code: string) => void };
 
 /** The camera's part of the scanner. People with a handheld scanner can turn it off, and it stays off. */
-export function Viewfinder({ active, onCode }: Props): ReactNode {
+export const Viewfinder = memo(function Viewfinder({ active, onCode }: Props): ReactNode {
   const [permission, requestPermission, readPermission] = useCameraPermissions();
   const [wanted, setWanted] = useRemembered('camera-on', onOrOff, true);
   const [failed, setFailed] = useState(false);
@@ -91,7 +91,7 @@ export function Viewfinder({ active, onCode }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const onPicture = { color: colors.white, fill: colors.scrim };
 

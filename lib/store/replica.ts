@@ -7,12 +7,13 @@ import { pause, sizesOf, type StorePlatform } from './platform';
 import { Revisions } from './revisions';
 import type { Position, Snapshot } from './snapshot';
 
-/** Built before the app is ready, so that the first scan is as quick as any other. */
+/** Built before the app is ready, so that the first scan or search is as quick as any other. */
 const SCAN_INDEXES: IndexName[] = [
   'packByBarcode',
   'packsByBin',
   'packsOnHandByProduct',
   'packsBySoLine',
+  'packsByLot',
   'packsToLabel',
   'productBySku',
   'productByBarcode',

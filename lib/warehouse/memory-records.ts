@@ -19,15 +19,23 @@ function unfile(buckets: Buckets, key: string, id: string): void {
   else buckets.delete(key);
 }
 
+/** On Hermes this is several times quicker than going through an iterator. */
+function valuesOf(rows: Map<string, Row>): Row[] {
+  const values: Row[] = [];
+  rows.forEach((row) => values.push(row));
+  return values;
+}
+
 interface Shelf {
   rows: Map<string, Row>;
-  indexes: [IndexName, Buckets][];
+  indexes: { index: IndexName; buckets: Buckets }[];
   sorted: SortedRows<Row> | null;
 }
 
 /** Records in memory. An index or an order is built when it is first read, and kept up from then on. */
 export class MemoryRecords implements Holdings {
   private readonly shelves: Partial<Record<Table, Shelf>> = {};
+  private readonly built: Partial<Record<IndexName, Buckets>> = {};
 
   get<T extends Table>(table: T, id: string): Tables[T] | undefined {
     return this.shelves[table]?.rows.get(id) as Tables[T] | undefined;
@@ -36,7 +44,7 @@ export class MemoryRecords implements Holdings {
   find<I extends IndexName>(index: I, key: string): Indexed<I>[] {
     const bucket = this.buckets(index).get(key);
     if (bucket === undefined) return [];
-    return (bucket instanceof Map ? Array.from(bucket.values()) : [bucket]) as Indexed<I>[];
+    return (bucket instanceof Map ? valuesOf(bucket) : [bucket]) as Indexed<I>[];
   }
 
   count(index: IndexName, key: string): number {
@@ -55,7 +63,7 @@ export class MemoryRecords implements Holdings {
   }
 
   all<T extends Table>(table: T): Tables[T][] {
-    return Array.from(this.shelf(table).rows.values()) as Tables[T][];
+    return valuesOf(this.shelf(table).rows) as Tables[T][];
   }
 
   size(table: Table): number {
@@ -69,7 +77,7 @@ export class MemoryRecords implements Holdings {
     const before = indexes.length > 0 ? rows.get(id) : undefined;
     if (row) rows.set(id, row);
     else rows.delete(id);
-    for (const [index, buckets] of indexes) {
+    for (const { index, buckets } of indexes) {
       const oldKey = before ? indexKey(index, before) : null;
       const newKey = row && indexKey(index, row);
       if (oldKey !== null && oldKey !== newKey) unfile(buckets, oldKey, id);
@@ -86,15 +94,17 @@ export class MemoryRecords implements Holdings {
   }
 
   private buckets(index: IndexName): Buckets {
+    return (this.built[index] ??= this.build(index));
+  }
+
+  private build(index: IndexName): Buckets {
     const { rows, indexes } = this.shelf(INDEXES[index].table);
-    const built = indexes.find(([name]) => name === index);
-    if (built) return built[1];
     const buckets: Buckets = new Map();
     rows.forEach((row) => {
       const key = indexKey(index, row);
       if (key !== null) file(buckets, key, row);
     });
-    indexes.push([index, buckets]);
+    indexes.push({ index, buckets });
     return buckets;
   }
 }

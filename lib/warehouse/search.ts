@@ -37,9 +37,6 @@ function remember(row: object, text: string): string {
 
 export function matching<T extends Table>(table: T, rows: readonly Tables[T][], search: string): Tables[T][] {
   const words = searchWords(search);
-  if (words.length === 0) return rows.slice();
-  return rows.filter((row) => {
-    const text = texts.get(row) ?? remember(row, searchText(table, row));
-    return words.every((word) => text.includes(word));
-  });
+  const textOf = (row: Tables[T]): string => texts.get(row) ?? remember(row, searchText(table, row));
+  return words.reduce((found, word) => found.filter((row) => textOf(row).includes(word)), rows.slice());
 }
