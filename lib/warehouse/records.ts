@@ -163,6 +163,8 @@ export interface SOLine extends OrderPart {
   productId: string;
   qtyOrdered: number;
   qtyPicked: number;
+  /** A pick session has counted it as completed. Putting a pack back and picking again does not count twice. */
+  credited?: true;
 }
 
 export interface PickSession extends Stamped {

@@ -191,6 +191,15 @@ describe('dispatching', () => {
     expect(w.get('salesOrders', order.id)).toMatchObject({ status: 'picking', releasedShortReason: null });
   });
 
+  test('a line that is put back and picked again counts as one completed line', () => {
+    const order = w.salesOrder('SO-1', [[bolt, 4]]);
+    const picked = w.pick(order, w.stock(bolt, bin, 4)[0]!);
+    w.act(putAway(picked, bin));
+    w.pick(order, picked);
+    const sessions = w.records.find('pickSessionsByOrder', order.id);
+    expect(sessions.reduce((lines, { linesCompleted }) => lines + linesCompleted, 0)).toBe(1);
+  });
+
   test('a shipment keeps its revisions, and only moves forward', () => {
     const order = w.salesOrder('SO-1', [[bolt, 4]]);
     w.pick(order, w.stock(bolt, bin, 4)[0]!);

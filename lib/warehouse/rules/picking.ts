@@ -123,9 +123,10 @@ export function pick(booking: Booking, entry: MovementEntry): Route {
     soLineId: line.id,
     lastMovementId: movement.id,
   });
-  booking.update('soLines', line, { qtyPicked: line.qtyPicked + pack.qty });
+  const earnsCredit = pack.qty === remaining(line) && !line.credited;
+  booking.update('soLines', line, { qtyPicked: line.qtyPicked + pack.qty, ...(earnsCredit && { credited: true }) });
   booking.update('salesOrders', order, { packCount: order.packCount + 1, hasPicks: true, pickStarted: true });
-  addToSession(booking, order.id, movement, { linesCompleted: Number(pack.qty === remaining(line)) });
+  addToSession(booking, order.id, movement, { linesCompleted: Number(earnsCredit) });
   rememberBin(booking, pack);
   return { fromBinId: pack.binId, toBinId: TOTE_BIN_ID };
 }
