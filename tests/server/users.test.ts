@@ -12,6 +12,15 @@ describe.each(DATABASES)('managing users, on %s', (kind) => {
     expect((await admin.records()).get('users', edited.id)).toEqual(edited);
   });
 
+  it('takes a user back whole, and keeps the id and the time that it gave them', async () => {
+    const { admin } = await openSite(kind);
+    const made = (await admin.call('POST', '/users', { ...admin.user, email: 'admin2@example.com' })).body;
+    const changes = { id: admin.user.id, createdAt: '2001-01-01T00:00:00.000Z', displayName: 'Renamed' };
+    const edited = await admin.call('PATCH', `/users/${made.id}`, { ...made, ...changes });
+    expect(edited.body).toMatchObject({ id: made.id, createdAt: made.createdAt, displayName: 'Renamed' });
+    expect(await admin.get('/users')).toEqual([admin.user, edited.body]);
+  });
+
   it('refuses a second use of an address, and leaves nothing in Needs attention', async () => {
     const { admin } = await openSite(kind);
     const before = await admin.cursor();

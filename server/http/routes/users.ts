@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { FIELDS, id, time } from '@/lib/warehouse/fields';
+import { FIELDS, id, time, type Fields } from '@/lib/warehouse/fields';
+import type { User } from '@/lib/warehouse/records';
 import { issueCodeFor, saveUser } from '@/server/accounts/users';
 import { readAll } from '@/server/database/read-records';
 import { userSchema } from '@/server/http/answer-schemas';
@@ -8,6 +9,13 @@ import type { Routes } from '@/server/http/routing';
 const config = { access: 'admin' } as const;
 const params = z.object({ id });
 const { role, active } = FIELDS.users.shape;
+
+/** The server sets these. They are taken and left unused, so that a user can be sent back whole. */
+const READ_ONLY = { id: id.optional(), createdAt: time.optional(), seq: z.int().optional() };
+
+function editable({ id, createdAt, seq, ...fields }: Partial<User>): Partial<Fields<'users'>> {
+  return fields;
+}
 
 export const userRoutes: Routes = async (app, { warehouse }) => {
   app.get('/users', { config, schema: { summary: 'List the users', response: { 200: z.array(userSchema) } } }, () =>
@@ -20,12 +28,12 @@ export const userRoutes: Routes = async (app, { warehouse }) => {
       config,
       schema: {
         summary: 'Create a user',
-        body: FIELDS.users.extend({ role: role.default('staff'), active: active.default(true) }),
+        body: FIELDS.users.extend({ ...READ_ONLY, role: role.default('staff'), active: active.default(true) }),
         response: { 201: userSchema },
       },
     },
     async ({ caller, body }, reply) => {
-      const user = await saveUser(warehouse, caller, null, body);
+      const user = await saveUser(warehouse, caller, null, editable(body));
       return reply.code(201).send(user);
     },
   );
@@ -37,11 +45,11 @@ export const userRoutes: Routes = async (app, { warehouse }) => {
       schema: {
         summary: 'Edit, disable or enable a user',
         params,
-        body: FIELDS.users.partial(),
+        body: FIELDS.users.partial().extend(READ_ONLY),
         response: { 200: userSchema },
       },
     },
-    (request) => saveUser(warehouse, request.caller, request.params.id, request.body),
+    (request) => saveUser(warehouse, request.caller, request.params.id, editable(request.body)),
   );
 
   app.post(
