@@ -23,7 +23,7 @@ export const REAL_CONDITIONS: Conditions = {
   now: () => Date.now(),
   randomBytes,
   deviceMovements: LIMITS.deviceMovements,
-  pageRows: 10_000,
+  pageRows: 5000,
   pageBytes: 4 * 1024 * 1024,
 };
 

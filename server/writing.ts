@@ -3,7 +3,8 @@ import type { User } from '@/lib/warehouse/records';
 import { revokeTokensOfReturningUsers } from './accounts/tokens';
 import { readAnswers, readIndexed, readRecords } from './database/read-records';
 import type { Head, Queries, RecordTable } from './database/schema';
-import { writeAnswers, writeChanges, type StoredChange } from './database/write-records';
+import { runOften } from './database/statements';
+import { insertRows, writeChanges, type StoredChange } from './database/write-records';
 import type { Warehouse } from './warehouse';
 
 /** A write in progress. Nobody else, in any process, writes until it ends. */
@@ -14,6 +15,20 @@ export interface Writing {
   head: Head;
 }
 
+async function lockHead(transaction: Queries): Promise<Head> {
+  const [head] = await runOften(transaction, 'lock head', [], () =>
+    transaction
+      .updateTable('warehouse')
+      .set(({ ref }) => ({ seq: ref('seq') }))
+      .returningAll(),
+  );
+  return head as Head;
+}
+
+async function moveHead(transaction: Queries, seq: number): Promise<void> {
+  await runOften(transaction, 'move head', [seq], () => transaction.updateTable('warehouse').set({ seq }));
+}
+
 /**
  * Commits what `work` stored when it returns, and rolls all of it back if it throws.
  * Locking one row first keeps PostgreSQL from losing updates, and makes sequences visible in order.
@@ -22,14 +37,10 @@ export function write<T>(warehouse: Warehouse, work: (writing: Writing) => Promi
   // Waiting here, and not on the lock, leaves the pool's connections to readers.
   const done = warehouse.writes.then(() =>
     warehouse.queries.transaction().execute(async (transaction) => {
-      const head = await transaction
-        .updateTable('warehouse')
-        .set(({ ref }) => ({ seq: ref('seq') }))
-        .returningAll()
-        .executeTakeFirstOrThrow();
+      const head = await lockHead(transaction);
       const began = head.seq;
       const result = await work({ warehouse, transaction, head });
-      if (head.seq !== began) await transaction.updateTable('warehouse').set({ seq: head.seq }).execute();
+      if (head.seq !== began) await moveHead(transaction, head.seq);
       return result;
     }),
   );
@@ -57,6 +68,6 @@ export async function settle(writing: Writing, sender: User, entries: object[]):
   const now = new Date(warehouse.now()).toISOString();
   const batch = await settleBatch(sourceOf(transaction), entries, { sender, lastSeq: head.seq, now });
   await store(writing, batch.changes, batch.lastSeq);
-  await writeAnswers(transaction, batch.newAnswers);
+  await insertRows(transaction, 'answers', batch.newAnswers);
   return batch;
 }

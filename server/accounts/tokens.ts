@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { sql } from 'kysely';
 import type { User } from '@/lib/warehouse/records';
 import { readRecords } from '@/server/database/read-records';
 import type { Head, Queries } from '@/server/database/schema';
+import { runOften } from '@/server/database/statements';
 import type { StoredChange } from '@/server/database/write-records';
 import { RequestError } from '@/server/errors';
 import type { Warehouse } from '@/server/warehouse';
@@ -37,12 +37,17 @@ export async function currentUser(queries: Queries, userId: string): Promise<Use
 /** Nothing is cached, so a sign-out or a disabled account holds at once, in every process. */
 export async function authenticate({ queries }: Warehouse, token: string | undefined): Promise<Caller> {
   const tokenHash = hashOf(token ?? '');
-  const { rows } = await sql<Head & { json: string }>`
-    select users.json, warehouse.* from tokens, users, warehouse
-    where tokens.id = ${tokenHash} and users.id = tokens."userId"`.execute(queries);
+  const rows = await runOften(queries, 'caller', [tokenHash], () =>
+    queries
+      .selectFrom(['tokens', 'users', 'warehouse'])
+      .select('users.json')
+      .selectAll('warehouse')
+      .where('tokens.id', '=', tokenHash)
+      .whereRef('users.id', '=', 'tokens.userId'),
+  );
   if (!rows[0]) throw new RequestError(401, 'unauthorized', 'Sign in to continue.');
   const { json, ...head } = rows[0];
-  return { user: active(JSON.parse(json) as User), head, tokenHash };
+  return { user: active(JSON.parse(json as string) as User), head, tokenHash };
 }
 
 export async function issueToken({ warehouse, transaction }: Writing, user: User): Promise<string> {

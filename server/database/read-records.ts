@@ -4,6 +4,7 @@ import type { Tables } from '@/lib/warehouse/records';
 import { chunks } from './chunks';
 import type { StoredIndex } from './columns';
 import type { Queries, RecordTable } from './schema';
+import { runOften } from './statements';
 
 export function parseRows<T>(rows: { json: string | null }[]): T[] {
   return rows.flatMap(({ json }) => (json === null ? [] : [JSON.parse(json) as T]));
@@ -12,7 +13,10 @@ export function parseRows<T>(rows: { json: string | null }[]): T[] {
 async function readBy<T>(queries: Queries, table: RecordTable, column: string, keys: readonly string[]): Promise<T[]> {
   const found: T[][] = [];
   for (const chunk of chunks(keys)) {
-    found.push(parseRows(await queries.selectFrom(table).select('json').where(column, 'in', chunk).execute()));
+    const rows = await runOften(queries, `${chunk.length} ${table} by ${column}`, chunk, () =>
+      queries.selectFrom(table).select('json').where(column, 'in', chunk),
+    );
+    found.push(parseRows(rows));
   }
   return found.flat();
 }
@@ -41,7 +45,10 @@ export async function readAll<T extends RecordTable>(queries: Queries, table: T)
 export async function readAnswers(queries: Queries, ids: readonly string[]): Promise<StoredAnswer[]> {
   const found: StoredAnswer[] = [];
   for (const chunk of chunks(ids)) {
-    found.push(...(await queries.selectFrom('answers').selectAll().where('id', 'in', chunk).execute()));
+    const rows = await runOften(queries, `${chunk.length} answers`, chunk, () =>
+      queries.selectFrom('answers').selectAll().where('id', 'in', chunk),
+    );
+    found.push(...rows);
   }
   return found;
 }

@@ -1,12 +1,31 @@
 import { sql } from 'kysely';
-import type { StoredAnswer } from '@/lib/warehouse/batch';
 import type { Change, Movement, Row } from '@/lib/warehouse/records';
 import { movementRow } from '@/server/history/keys';
 import { chunks } from './chunks';
 import { deletedRow, DERIVED, recordRow } from './columns';
 import { RECORD_TABLES, type Queries, type RecordRow, type RecordTable } from './schema';
+import { runOften } from './statements';
 
 export type StoredChange = Change & { before?: Row | undefined };
+
+/** The rows all have the same columns. Where one exists already, the `updated` columns are set. */
+export async function insertRows(
+  queries: Queries,
+  table: string,
+  rows: object[],
+  updated: string[] = [],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
+  for (const chunk of chunks(rows as Record<string, unknown>[])) {
+    const values = [];
+    for (const row of chunk) for (const column of columns) values.push(row[column]);
+    await runOften(queries, `insert ${chunk.length} ${table} ${columns} set ${updated}`, values, () => {
+      const insert = queries.insertInto(table as RecordTable).values(chunk as RecordRow[]);
+      const updates = Object.fromEntries(updated.map((name) => [name, sql.ref<string>(`excluded.${name}`)]));
+      return updated.length > 0 ? insert.onConflict((conflict) => conflict.column('id').doUpdateSet(updates)) : insert;
+    });
+  }
+}
 
 async function upsert(queries: Queries, table: RecordTable, changes: StoredChange[], seq: number): Promise<void> {
   const rows: RecordRow[] = changes.map(({ id, row }) => (row ? recordRow(table, row) : deletedRow(table, id, seq)));
@@ -14,15 +33,7 @@ async function upsert(queries: Queries, table: RecordTable, changes: StoredChang
   const changed = DERIVED[table].filter(([name, valueOf]) =>
     changes.some(({ before }, at) => !before || valueOf(before) !== rows[at]?.[name]),
   );
-  const columns = ['seq', 'json', ...changed.map(([name]) => name)];
-  const updates = Object.fromEntries(columns.map((name) => [name, sql.ref<string>(`excluded.${name}`)]));
-  for (const chunk of chunks(rows)) {
-    await queries
-      .insertInto(table)
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(updates))
-      .execute();
-  }
+  await insertRows(queries, table, rows, ['seq', 'json', ...changed.map(([name]) => name)]);
 }
 
 /** A deletion is stamped with `seq`; every other change carries its own. */
@@ -32,9 +43,5 @@ export async function writeChanges(queries: Queries, changes: StoredChange[], se
     if (own.length > 0) await upsert(queries, table, own, seq);
   }
   const movements = changes.filter(({ table }) => table === 'movements').map(({ row }) => movementRow(row as Movement));
-  for (const chunk of chunks(movements)) await queries.insertInto('movements').values(chunk).execute();
-}
-
-export async function writeAnswers(queries: Queries, answers: StoredAnswer[]): Promise<void> {
-  for (const chunk of chunks(answers)) await queries.insertInto('answers').values(chunk).execute();
+  await insertRows(queries, 'movements', movements);
 }

@@ -48,7 +48,7 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
 
     // Before the body is read, so that a stranger's upload costs nothing.
     api.addHook('onRequest', async (request, reply) => {
-      reply.header('cache-control', 'no-store');
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
       const { access } = request.routeOptions.config;
       if (access === 'anyone') return;
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

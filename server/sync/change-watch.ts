@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { readHead, type Warehouse } from '@/server/warehouse';
 
-const LOOK_EVERY_MS = 100;
+const LOOK_EVERY_MS = 150;
 
 interface Waiter {
   seq: number;

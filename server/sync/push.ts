@@ -3,7 +3,8 @@ import { readPush } from '@/lib/warehouse/pushed-actions';
 import { currentUser, type Caller } from '@/server/accounts/tokens';
 import { isBadData } from '@/server/database/connect';
 import type { Warehouse } from '@/server/warehouse';
-import { settle, write } from '@/server/writing';
+import { writeTogether } from '@/server/write-together';
+import { settle } from '@/server/writing';
 import { checkIdentity } from './identity';
 
 export interface PushOptions {
@@ -29,7 +30,7 @@ export async function push(
   options: PushOptions = {},
 ): Promise<Answer[]> {
   const commit = (batch: object[]): Promise<Answer[]> =>
-    write(warehouse, async (writing) => {
+    writeTogether(warehouse, batch.length, async (writing) => {
       if (options.identity) checkIdentity(writing.head, options.identity);
       const sender = await currentUser(writing.transaction, caller.user.id);
       return (await settle(writing, sender, batch)).answers;

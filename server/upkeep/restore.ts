@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '@/server/database/connect';
 import { formatOf, migrate, refuseNewer } from '@/server/database/migrate';
 import type { Queries } from '@/server/database/schema';
+import { insertRows } from '@/server/database/write-records';
 import { SetUpError } from '@/server/errors';
 import { newEpoch, REAL_CONDITIONS, type Conditions } from '@/server/warehouse';
 import { BACKUP_KIND } from './backup';
@@ -12,11 +12,9 @@ const bytes = z.object({ base64: z.string() }).transform(({ base64 }) => Buffer.
 
 const headingSchema = z.object({ kind: z.literal(BACKUP_KIND), format: z.int().min(1) });
 const tableSchema = z.object({ table: name, columns: z.array(name) });
-const bodySchema = z.union([
-  z.array(z.union([z.string(), z.number(), z.null(), bytes])),
-  tableSchema,
-  z.object({ rows: z.int() }),
-]);
+const markSchema = z.union([tableSchema, z.object({ rows: z.int() })]);
+
+type Section = z.output<typeof tableSchema>;
 
 const ROWS_A_WRITE = 200;
 const TEXT_A_WRITE = 4 * 1024 * 1024;
@@ -25,18 +23,23 @@ export function damagedBackup(): SetUpError {
   return new SetUpError('The file is not a whole warehouse-stock backup. Nothing was restored.');
 }
 
-function parseLine<T>(schema: z.ZodType<T>, line: string): T {
+function whole<T>(read: () => T): T {
   try {
-    return schema.parse(JSON.parse(line));
+    return read();
   } catch {
     throw damagedBackup();
   }
 }
 
-async function insert(transaction: Queries, into: z.output<typeof tableSchema>, rows: unknown[][]): Promise<void> {
-  const columns = sql.join(into.columns.map((column) => sql.id(column)));
-  const values = sql.join(rows.map((row) => sql`(${sql.join(row)})`));
-  await sql`insert into ${sql.id(into.table)} (${columns}) values ${values}`.execute(transaction);
+function rowOf({ columns }: Section, values: unknown[]): object {
+  if (values.length !== columns.length) throw damagedBackup();
+  const row: Record<string, unknown> = {};
+  // Millions of plain values pass here, too many to hand to a schema one by one.
+  values.forEach((value, at) => {
+    const isPlain = value === null || typeof value === 'string' || typeof value === 'number';
+    row[columns[at] as string] = isPlain ? value : whole(() => bytes.parse(value));
+  });
+  return row;
 }
 
 type Lines = AsyncIterable<string> | Iterable<string>;
@@ -44,29 +47,31 @@ type Lines = AsyncIterable<string> | Iterable<string>;
 /** Makes the tables as they were in the backup's format, and fills them. */
 async function load(transaction: Queries, { dialect }: Database, lines: Lines): Promise<number> {
   let begun = false;
-  let into: z.output<typeof tableSchema> | undefined;
-  let waiting: unknown[][] = [];
+  let into: Section | undefined;
+  let waiting: object[] = [];
   let waitingText = 0;
   let count = 0;
   let promised: number | undefined;
 
   for await (const line of lines) {
     if (!begun) {
-      const { format } = parseLine(headingSchema, line);
+      const { format } = whole(() => headingSchema.parse(JSON.parse(line)));
       refuseNewer(format, 'backup');
       await migrate(transaction, dialect, format);
       begun = true;
       continue;
     }
-    const item = parseLine(bodySchema, line);
+    const parsed = whole((): unknown => JSON.parse(line));
+    const item = Array.isArray(parsed) ? parsed : whole(() => markSchema.parse(parsed));
     const full = waiting.length >= ROWS_A_WRITE || waitingText >= TEXT_A_WRITE;
     if (into && waiting.length > 0 && (full || !Array.isArray(item))) {
-      await insert(transaction, into, waiting);
+      await insertRows(transaction, into.table, waiting);
       count += waiting.length;
       [waiting, waitingText] = [[], 0];
     }
     if (Array.isArray(item)) {
-      waiting.push(item);
+      if (!into) throw damagedBackup();
+      waiting.push(rowOf(into, item));
       waitingText += line.length;
     } else if ('table' in item) into = item;
     else promised = item.rows;

@@ -36,6 +36,15 @@ const pageSchema = z.object({
   more: z.boolean(),
 });
 
+/** The headers that guard a page take a tenth of a scan's time to make, and no browser can open these as a page. */
+const NOT_A_PAGE = { helmet: false } as const;
+
+/**
+ * Every device pulls each change. Were short pages compressed for each of them, a server that fell a little behind
+ * would fall further and further.
+ */
+const COMPRESSED_FROM = 512 * 1024;
+
 export const syncRoutes: Routes = async (app, { warehouse }) => {
   const watch = new ChangeWatch(warehouse);
   app.addHook('preClose', async () => watch.stop());
@@ -43,6 +52,7 @@ export const syncRoutes: Routes = async (app, { warehouse }) => {
   app.post(
     '/sync/push',
     {
+      ...NOT_A_PAGE,
       bodyLimit: LIMITS.pushBytes,
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: anyEntries }),
       schema: {
@@ -65,6 +75,8 @@ export const syncRoutes: Routes = async (app, { warehouse }) => {
   app.get(
     '/sync/pull',
     {
+      ...NOT_A_PAGE,
+      compress: { threshold: COMPRESSED_FROM },
       schema: {
         summary: 'The records that changed since a cursor',
         querystring: pullQuerySchema,
