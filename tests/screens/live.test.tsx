@@ -136,3 +136,39 @@ test('dropped records are fetched from the server, and a list says when it could
     older: { offline: false, rows: [order] },
   });
 });
+
+test('a scan redraws what shows its pack, and leaves the rest alone', async () => {
+  const { pack, spare } = await signedIn();
+  const products = jest.fn(() => useRecords((records) => records.all('products'), []));
+  renderHook(products);
+  const { result } = renderHook(() => useRecords(binOf(pack.id), []));
+  products.mockClear();
+
+  await act(() => perform(putAway(pack, spare)));
+  await pass(100);
+  expect(result.current).toBe(spare.id);
+  expect(products).not.toHaveBeenCalled();
+});
+
+test('the server is searched once the typing pauses, and not at each key', async () => {
+  const { server, restart } = await signedIn({ ...SIZES, movements: 2 });
+  await pass(2000);
+  await restart();
+  const { result, rerender } = renderHook((q: string) => useOlder('salesOrders', { q }), {
+    initialProps: '',
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  });
+  await pass(100);
+  const searches = () => server.log.filter(({ path }) => path.startsWith('/archive/salesOrders')).length;
+  const before = searches();
+
+  for (const typed of ['S', 'SO', 'SO-', 'SO-1']) {
+    rerender(typed);
+    await pass(100);
+  }
+  expect(result.current.loading).toBe(true);
+  await pass(500);
+  await pass(100);
+  expect(searches()).toBe(before + 1);
+  expect(result.current.loading).toBe(false);
+});
