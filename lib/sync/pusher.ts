@@ -20,7 +20,7 @@ export class Pusher {
 
   /**
    * False if there was nothing to send. Other people's work waits until a pull has confirmed the user's role:
-   * sent by one who is no longer an admin, it would be refused for good.
+   * from one who is no longer an admin, the server refuses the whole push.
    */
   async push(isRoleConfirmed: boolean): Promise<boolean> {
     const { outbox, profile } = this.store;

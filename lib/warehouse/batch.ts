@@ -94,8 +94,7 @@ class Pass {
     const { sender, now } = this.terms;
     const { entries, deviceId } = action;
     const firstSeq = this.lastSeq + 1;
-    // The role as this push has left it: an admin who has just stepped down cannot go on as one.
-    const isAdmin = (this.records.get('users', sender.id) ?? sender).role === 'admin';
+    const isAdmin = sender.role === 'admin';
     const isOwn = entries.every((entry) => bodyOf(entry).userId === sender.id || (entry.onBehalf && isAdmin));
     const authorId = isOwn && entries[0] ? bodyOf(entries[0]).userId : sender.id;
     const unfit = this.unfitness(action, ids, isOwn);

@@ -2,6 +2,7 @@ import type { Answer } from '@/lib/warehouse/protocol';
 import { readPush } from '@/lib/warehouse/pushed-actions';
 import { currentUser, type Caller } from '@/server/accounts/tokens';
 import { isBadData } from '@/server/database/connect';
+import { RequestError } from '@/server/errors';
 import type { Warehouse } from '@/server/warehouse';
 import { writeTogether } from '@/server/write-together';
 import { settle } from '@/server/writing';
@@ -33,6 +34,10 @@ export async function push(
     writeTogether(warehouse, batch.length, async (writing) => {
       if (options.identity) checkIdentity(writing.head, options.identity);
       const sender = await currentUser(writing.transaction, caller.user.id);
+      // Left unanswered, the work stays on the device for another admin to send.
+      if (sender.role !== 'admin' && entries.some((entry) => 'onBehalf' in entry && entry.onBehalf)) {
+        throw new RequestError(403, 'forbidden', "Only an administrator can send another user's work.");
+      }
       return (await settle(writing, sender, batch)).answers;
     });
 

@@ -107,9 +107,10 @@ describe.each(DATABASES)('pushing, on %s', (kind) => {
       return office.takeEntries().map((entry) => ({ ...entry, onBehalf }));
     };
     expect(outcomes(await picker.push(asColleague(0, false)))).toEqual(['forbidden']);
-    expect(outcomes(await picker.push(asColleague(1, true)))).toEqual(['forbidden']);
+    const handedOver = asColleague(1, true);
+    await expect(picker.push(handedOver)).rejects.toThrow('403');
     expect(outcomes(await admin.push(asColleague(2, false)))).toEqual(['forbidden']);
-    expect(outcomes(await admin.push(asColleague(3, true)))).toEqual(['applied']);
+    expect(outcomes(await admin.push(handedOver))).toEqual(['applied']);
     const { movements } = await admin.get('/movements?type=putaway');
     expect(movements).toMatchObject([{ userId: colleague.user.id, sentBy: admin.user.id }]);
   });

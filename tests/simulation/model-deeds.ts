@@ -13,15 +13,12 @@ function fateOf(deed: Deed, books: Books, answered: Set<string>): Fate {
   const rejection = books.rejections.get(deed.id);
   if (!rejection) return answered.has(deed.id) ? 'applied' : 'missing';
   const kept = rejection.entries.map(({ onBehalf, answeredBefore, ...entry }) => entry);
-  // An admin who was demoted before the hand-over arrived had no right to send it, so it is kept from being rerun.
-  if (rejection.reason !== 'forbidden' || kept.length > 0) {
-    assert.deepEqual(
-      kept,
-      JSON.parse(JSON.stringify(deed.entries)),
-      `The rejection of "${deed.kind}" does not hold its entries.`,
-    );
-    assert.equal(rejection.userId, deed.userId, `The rejection of "${deed.kind}" is not its author's.`);
-  }
+  assert.deepEqual(
+    kept,
+    JSON.parse(JSON.stringify(deed.entries)),
+    `The rejection of "${deed.kind}" does not hold its entries.`,
+  );
+  assert.equal(rejection.userId, deed.userId, `The rejection of "${deed.kind}" is not its author's.`);
   const how = rejection.settled?.how;
   if (!how) return 'in Needs attention';
   return how === 'bookAsDone' ? 'forced through' : how === 'tryAgain' ? 'applied' : 'settled by hand';
