@@ -29,7 +29,7 @@ function openIfCode(text: string): boolean {
 }
 
 export default function StockScreen(): ReactNode {
-  const { q } = useLocalSearchParams<{ q?: string }>();
+  const [q] = [useLocalSearchParams().q].flat();
   const [search, setSearch] = useState('');
   const sought = useDeferredValue(search);
   const held = useRecords((records) => searchStock(records, sought), [sought]);

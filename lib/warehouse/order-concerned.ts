@@ -1,13 +1,14 @@
 import { bodyOf, type Edit, type Entry, type MovementFacts } from './entries';
 import { id } from './fields';
+import { TOTE_BIN_ID } from './founding';
 import type { Records } from './indexes';
 
 type OrderId = string | null | undefined;
 
-function orderOfMovement(records: Records, { type, refId }: MovementFacts): OrderId {
-  if (refId === null) return null;
-  if (type === 'pick') return records.get('soLines', refId)?.soId;
-  return type === 'adjust' ? records.get('receipts', refId)?.poId : null;
+function orderOfMovement(records: Records, { type, packId, fromBinId, refId }: MovementFacts): OrderId {
+  if (type === 'adjust' && refId !== null) return records.get('receipts', refId)?.poId;
+  const soLineId = type === 'pick' ? refId : fromBinId === TOTE_BIN_ID && records.get('packs', packId)?.soLineId;
+  return soLineId ? records.get('soLines', soLineId)?.soId : null;
 }
 
 function orderOfEdit(records: Records, edit: Edit): OrderId {

@@ -206,3 +206,13 @@ test('a rejected change of a line, and a rejected undo of a receipt, each warn o
   await push(desk.takeEntries());
   expect(open().map(({ orderId }) => orderId)).toEqual([sale.id, purchase.id]);
 });
+
+test('a pack put back too late, after it was dispatched, is a warning on its order', async () => {
+  const order = server.salesOrder('SO-1', [[bolt, 4]]);
+  const picked = server.pick(order, server.stock(bolt, bin, 4)[0]!);
+  const aisle = server.fork();
+  aisle.act(putAway(picked, bin));
+  server.dispatch(order);
+  expect(await push(aisle.takeEntries())).toEqual(['pack_already_used']);
+  expect(open()).toMatchObject([{ orderId: order.id }]);
+});
