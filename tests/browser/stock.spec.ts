@@ -171,7 +171,8 @@ test.describe('on a device that holds only the newest history', () => {
 
   test('older Movements and packs come from the server', async ({ warehouse, device }) => {
     const { child } = addHistory(warehouse);
-    const page = await device({ path: '/reports/movements' });
+    // A list draws only the rows near the window, so this one is tall enough for all of them.
+    const page = await device({ path: '/reports/movements', viewport: { width: 360, height: 2400 } });
     await expect(movements(page)).toHaveCount(12);
     const { rows } = await exported(page);
     expect(rows.map((row) => row.Type).slice(0, 5)).toEqual(['adjust', 'adjust', 'adjust', 'dispatch', 'pick']);
