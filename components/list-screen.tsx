@@ -49,7 +49,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactNode {
         // A phone's screenful at first, and the rest in small batches, which a scan never has to wait long for.
         initialNumToRender={7}
         maxToRenderPerBatch={5}
-        windowSize={5}
+        windowSize={9}
         // Clipping would detach the header's scanner, and take the keyboard from its fields.
         removeClippedSubviews={false}
         ListHeaderComponent={
