@@ -7,6 +7,7 @@ import { codeSender } from '@/server/accounts/send-code';
 import type { Settings } from '@/server/settings';
 import type { Warehouse } from '@/server/warehouse';
 import { serveApi } from './api';
+import { endConnectionsOnClose } from './closing';
 import { answerError } from './error-answers';
 import { securityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
@@ -31,14 +32,9 @@ export async function buildApp(warehouse: Warehouse, settings: Settings, print: 
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(answerError);
 
-  let closing = false;
-  app.addHook('preClose', async () => {
-    closing = true;
-  });
+  endConnectionsOnClose(app);
   app.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(WAREHOUSE_HEADER, warehouse.identity);
-    // A connection that was busy when the shutdown began would otherwise be kept alive, and hold it up.
-    if (closing) reply.header('connection', 'close');
     done(null, payload);
   });
 

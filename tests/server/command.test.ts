@@ -1,4 +1,6 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createConnection } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { useCommand } from '@/tests/support/server-process';
@@ -37,6 +39,14 @@ it('stops when the npm that started it is told to', async () => {
   await expect.poll(() => output, { timeout: 60_000 }).toContain('Sign in as');
   shell.kill('SIGTERM');
   await expect.poll(() => output, { timeout: 30_000 }).toContain('Stopped.');
+});
+
+it('stops cleanly while a browser holds a connection that it has not used', async () => {
+  const server = await start(await scratchDatabase('SQLite'));
+  const spare = createConnection(Number(new URL(server.url).port), '127.0.0.1').on('error', () => {});
+  await once(spare, 'connect');
+  await server.ok('GET', '/health');
+  expect(await server.end('SIGTERM')).toBe(0);
 });
 
 describe.each(DATABASES)('on %s', (kind) => {
