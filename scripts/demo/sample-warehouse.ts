@@ -22,13 +22,19 @@ const DAY = 86_400 * SECOND;
 /** Products, by their place in the catalogue, and how many of each. */
 type Wanted = [product: number, qty: number][];
 
+interface SampleAction {
+  author: User;
+  entries: Entry[];
+}
+
 function nth<T>(list: readonly T[], turn: number): T {
   return list[turn % list.length] as T;
 }
 
 /** Plays two weeks of work through the real actions, and keeps the entries for a server to book. */
 class SampleWarehouse {
-  readonly entries: Entry[] = [];
+  readonly actions: SampleAction[] = [];
+  private readonly entries: Entry[] = [];
   private readonly records = new MemoryRecords();
   private readonly productIds: string[];
   private readonly binIds: string[];
@@ -184,13 +190,14 @@ class SampleWarehouse {
     const outcome = planAction(this.records, author, action, this.entries.length + 2);
     if (!outcome.ok) throw new Error(`The sample warehouse broke a rule: ${outcome.refusal.message}`);
     this.records.apply(outcome.value.changes);
-    this.entries.push(...outcome.value.entries.map((entry) => ({ ...entry, onBehalf: true })));
+    this.entries.push(...outcome.value.entries);
+    this.actions.push({ author: need(this.records, 'users', userId), entries: outcome.value.entries });
     return outcome.value.value;
   }
 }
 
-/** The entries that turn a new warehouse into one with a history, and with work waiting at every step. */
-export function sampleEntries(admin: User): Entry[] {
+/** The actions that turn a new warehouse into one with a history, and with work waiting at every step. */
+export function sampleActions(admin: User): SampleAction[] {
   const warehouse = new SampleWarehouse(admin);
   const threePacksOf = (products: number[]): Wanted =>
     products.map((product) => [product, nth(PRODUCTS, product).packSize * 3]);
@@ -277,5 +284,5 @@ export function sampleEntries(admin: User): Entry[] {
     [1, 150],
     [2, 300],
   ]);
-  return warehouse.entries;
+  return warehouse.actions;
 }

@@ -8,7 +8,7 @@ import { readAll, readIndexed } from '@/server/database/read-records';
 import { storeNote } from '@/server/note-files';
 import type { Warehouse } from '@/server/warehouse';
 import { settle, write } from '@/server/writing';
-import { sampleEntries } from './sample-warehouse';
+import { sampleActions } from './sample-warehouse';
 
 function drawText(): never {
   throw new Error("The sample notes may use only letters that a PDF's own fonts have.");
@@ -31,8 +31,10 @@ export async function stockDemo(warehouse: Warehouse): Promise<void> {
   const [admin] = await readIndexed(warehouse.queries, 'activeAdmins', [LISTED]);
   if (!admin || (await readAll(warehouse.queries, 'products')).length > 0) return;
   await write(warehouse, async (writing) => {
-    const refusal = (await settle(writing, admin, sampleEntries(admin))).refusals.find(Boolean);
-    if (refusal) throw new Error(`The server refused the sample warehouse: ${refusal.message}`);
+    for (const { author, entries } of sampleActions(admin)) {
+      const refusal = (await settle(writing, author, entries)).refusals.find(Boolean);
+      if (refusal) throw new Error(`The server refused the sample warehouse: ${refusal.message}`);
+    }
   });
   await storeNotes(warehouse, admin);
 }
