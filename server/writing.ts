@@ -1,5 +1,4 @@
-import { settleBatch, type Batch, type BatchSource } from '@/lib/warehouse/batch';
-import type { User } from '@/lib/warehouse/records';
+import { settleBatch, type Batch, type BatchSource, type Push } from '@/lib/warehouse/batch';
 import { revokeTokensOfReturningUsers } from './accounts/tokens';
 import { readAnswers, readIndexed, readRecords } from './database/read-records';
 import type { Head, Queries, RecordTable } from './database/schema';
@@ -63,10 +62,10 @@ function sourceOf(transaction: Queries): BatchSource {
 }
 
 /** Runs entries through the rules and stores the outcome, which a later call in the same write then sees. */
-export async function settle(writing: Writing, sender: User, entries: object[]): Promise<Batch> {
+export async function settle(writing: Writing, pushes: Push[]): Promise<Batch> {
   const { warehouse, transaction, head } = writing;
   const now = new Date(warehouse.now()).toISOString();
-  const batch = await settleBatch(sourceOf(transaction), entries, { sender, lastSeq: head.seq, now });
+  const batch = await settleBatch(sourceOf(transaction), pushes, { lastSeq: head.seq, now });
   await store(writing, batch.changes, batch.lastSeq);
   await insertRows(transaction, 'answers', batch.newAnswers);
   return batch;

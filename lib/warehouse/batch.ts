@@ -3,6 +3,7 @@ import { Draft } from './draft';
 import { bodyOf, type Entry } from './entries';
 import type { Records } from './indexes';
 import { LoadedRecords, type RecordSource } from './loaded-records';
+import { need } from './lookups';
 import { orderConcerned } from './order-concerned';
 import type { Answer } from './protocol';
 import { readPush, type PushedAction } from './pushed-actions';
@@ -26,8 +27,14 @@ export interface BatchSource extends RecordSource {
   answers(entryIds: string[]): Promise<Pick<StoredAnswer, 'id' | 'reason'>[]>;
 }
 
+export interface Push {
+  senderId: string;
+  entries: readonly object[];
+  /** Is shown the sender as the earlier pushes leave them. What it throws ends the whole batch. */
+  admit?(sender: User): void;
+}
+
 export interface BatchTerms {
-  sender: User;
   lastSeq: number;
   now: string;
 }
@@ -42,7 +49,7 @@ export interface Batch {
   lastSeq: number;
 }
 
-/** One run of a push over the records loaded so far. */
+/** One run of the pushes over the records loaded so far. */
 class Pass {
   readonly records: Draft;
   readonly answers: Answer[] = [];
@@ -59,9 +66,16 @@ class Pass {
     this.lastSeq = terms.lastSeq;
   }
 
-  take(action: PushedAction): void {
+  take({ senderId, admit }: Push, actions: PushedAction[]): void {
+    const sender = need(this.records, 'users', senderId);
+    admit?.(sender);
+    for (const action of actions) this.answer(action, sender);
+    if (actions.some(({ entries }) => entries.some((entry) => entry.answeredBefore))) this.rerunRestored();
+  }
+
+  private answer(action: PushedAction, sender: User): void {
     const fresh = action.ids.filter((id): id is string => id !== null && !this.answered.has(id));
-    const refusal = fresh.length > 0 ? this.decide(action, Array.from(new Set(fresh))) : action.malformed;
+    const refusal = fresh.length > 0 ? this.decide(action, sender, Array.from(new Set(fresh))) : action.malformed;
     for (const id of action.ids) {
       const reason = id === null ? 'malformed' : (this.answered.get(id) ?? null);
       // A device cannot mend an entry from the code alone, so this one answer says what is wrong.
@@ -76,7 +90,7 @@ class Pass {
   }
 
   /** After a restore, devices resend in any order. What had been applied goes through once its footing is back. */
-  rerunRestored(): void {
+  private rerunRestored(): void {
     for (let progress = true; progress;) {
       progress = false;
       for (const { id, wasApplied } of openRejectionsInOrder(this.records)) {
@@ -90,8 +104,7 @@ class Pass {
     }
   }
 
-  private decide(action: PushedAction, ids: string[]): Refusal | null {
-    const { sender, now } = this.terms;
+  private decide(action: PushedAction, sender: User, ids: string[]): Refusal | null {
     const { entries, deviceId } = action;
     const firstSeq = this.lastSeq + 1;
     const isAdmin = sender.role === 'admin';
@@ -122,7 +135,7 @@ class Pass {
       id: ids[0] as string,
       seq: this.lastSeq,
       userId: authorId,
-      at: entries[0] ? bodyOf(entries[0]).at : now,
+      at: entries[0] ? bodyOf(entries[0]).at : this.terms.now,
       reason: refusal.code,
       message: refusal.message,
       entries: kept,
@@ -155,22 +168,22 @@ class Pass {
   }
 }
 
-/** All of a push but its storage. The caller holds the write lock, and stores the result in one transaction. */
-export async function settleBatch(source: BatchSource, pushed: readonly object[], terms: BatchTerms): Promise<Batch> {
-  const actions = readPush(pushed);
+/** Takes the pushes one after another. The caller holds the write lock, and stores the result in one transaction. */
+export async function settleBatch(source: BatchSource, pushes: readonly Push[], terms: BatchTerms): Promise<Batch> {
+  const read = pushes.map((push) => ({ push, actions: readPush(push.entries) }));
+  const actions = read.flatMap((each) => each.actions);
   const entryIds = actions.flatMap(({ ids }) => ids).filter((id) => id !== null);
   const answered = (entryIds.length > 0 ? await source.answers(entryIds) : []).map(
     ({ id, reason }) => [id, reason] as const,
   );
-  const entries = actions.flatMap((action) => action.entries);
   const loaded = new LoadedRecords(source);
-  for (const entry of entries) loaded.expect(entry);
+  for (const { senderId } of pushes) loaded.get('users', senderId);
+  for (const { entries } of actions) for (const entry of entries) loaded.expect(entry);
   await loaded.loadMissing();
 
   for (;;) {
     const pass = new Pass(loaded, new Map(answered), terms);
-    for (const action of actions) pass.take(action);
-    if (entries.some((entry) => entry.answeredBefore)) pass.rerunRestored();
+    for (const each of read) pass.take(each.push, each.actions);
     const changes = pass.records.changes().map(({ table, id, row }) => {
       // A Movement is always new: its id had no answer, or only a rejection.
       return { table, id, row, before: table === 'movements' ? undefined : loaded.get(table, id) };

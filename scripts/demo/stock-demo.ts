@@ -32,7 +32,7 @@ export async function stockDemo(warehouse: Warehouse): Promise<void> {
   if (!admin || (await readAll(warehouse.queries, 'products')).length > 0) return;
   await write(warehouse, async (writing) => {
     for (const { author, entries } of sampleActions(admin)) {
-      const refusal = (await settle(writing, author, entries)).refusals.find(Boolean);
+      const refusal = (await settle(writing, [{ senderId: author.id, entries }])).refusals.find(Boolean);
       if (refusal) throw new Error(`The server refused the sample warehouse: ${refusal.message}`);
     }
   });

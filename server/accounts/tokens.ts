@@ -2,11 +2,14 @@ import { createHash } from 'node:crypto';
 import type { User } from '@/lib/warehouse/records';
 import { readRecords } from '@/server/database/read-records';
 import type { Head, Queries } from '@/server/database/schema';
-import { runOften } from '@/server/database/statements';
+import { keysIn, runOften } from '@/server/database/statements';
 import type { StoredChange } from '@/server/database/write-records';
 import { RequestError } from '@/server/errors';
+import { gathering } from '@/server/gathering';
 import type { Warehouse } from '@/server/warehouse';
 import type { Writing } from '@/server/writing';
+
+const TOKENS_A_READ = 500;
 
 /** Who sent a request, and where the warehouse stood when it arrived. */
 export interface Caller {
@@ -19,7 +22,7 @@ export function hashOf(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');
 }
 
-function active(user: User | undefined): User {
+export function requireActive(user: User | undefined): User {
   if (!user?.active) throw new RequestError(403, 'inactive', 'This account is disabled. Contact your administrator.');
   return user;
 }
@@ -31,23 +34,35 @@ export function requireAdmin(user: User): User {
 
 /** The user as they are now. Refuses one who is disabled. */
 export async function currentUser(queries: Queries, userId: string): Promise<User> {
-  return active((await readRecords(queries, 'users', [userId]))[0]);
+  return requireActive((await readRecords(queries, 'users', [userId]))[0]);
+}
+
+async function readCallers(queries: Queries, tokenHashes: string[]): Promise<(Caller | undefined)[]> {
+  const hashes = keysIn(queries, tokenHashes);
+  const rows = await runOften(queries, 'callers', [hashes.parameter], () =>
+    queries
+      .selectFrom(['tokens', 'users', 'warehouse'])
+      .select(['tokens.id as tokenHash', 'users.json'])
+      .selectAll('warehouse')
+      .where(hashes.include('tokens.id'))
+      .whereRef('users.id', '=', 'tokens.userId'),
+  );
+  const callers = new Map<string, Caller>();
+  for (const { tokenHash, json, ...head } of rows) {
+    callers.set(tokenHash, { user: JSON.parse(json as string) as User, head, tokenHash });
+  }
+  return tokenHashes.map((tokenHash) => callers.get(tokenHash));
 }
 
 /** Nothing is cached, so a sign-out or a disabled account holds at once, in every process. */
-export async function authenticate({ queries }: Warehouse, token: string | undefined): Promise<Caller> {
-  const tokenHash = hashOf(token ?? '');
-  const rows = await runOften(queries, 'caller', [tokenHash], () =>
-    queries
-      .selectFrom(['tokens', 'users', 'warehouse'])
-      .select('users.json')
-      .selectAll('warehouse')
-      .where('tokens.id', '=', tokenHash)
-      .whereRef('users.id', '=', 'tokens.userId'),
-  );
-  if (!rows[0]) throw new RequestError(401, 'unauthorized', 'Sign in to continue.');
-  const { json, ...head } = rows[0];
-  return { user: active(JSON.parse(json as string) as User), head, tokenHash };
+export function authenticator({ queries }: Warehouse): (token: string | undefined) => Promise<Caller> {
+  const read = gathering({ run: (hashes: string[]) => readCallers(queries, hashes), full: TOKENS_A_READ });
+  return async (token) => {
+    const caller = await read(hashOf(token ?? ''));
+    if (!caller) throw new RequestError(401, 'unauthorized', 'Sign in to continue.');
+    requireActive(caller.user);
+    return caller;
+  };
 }
 
 export async function issueToken({ warehouse, transaction }: Writing, user: User): Promise<string> {

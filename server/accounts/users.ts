@@ -29,7 +29,7 @@ export function saveUser(
       deviceId: 'server',
       edit: { ...authored, kind: id ? 'update' : 'create', table: 'users', recordId, fields },
     };
-    const [refusal] = (await settle(writing, admin, [entry])).refusals;
+    const [refusal] = (await settle(writing, [{ senderId: admin.id, entries: [entry] }])).refusals;
     if (refusal) throw refusedRequest(refusal);
     return existingUser(writing, recordId);
   });

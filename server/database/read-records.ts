@@ -1,24 +1,21 @@
 import type { StoredAnswer } from '@/lib/warehouse/batch';
 import { INDEXES, type Indexed } from '@/lib/warehouse/indexes';
 import type { Tables } from '@/lib/warehouse/records';
-import { chunks } from './chunks';
 import type { StoredIndex } from './columns';
 import type { Queries, RecordTable } from './schema';
-import { runOften } from './statements';
+import { keysIn, runOften } from './statements';
 
 export function parseRows<T>(rows: { json: string | null }[]): T[] {
   return rows.flatMap(({ json }) => (json === null ? [] : [JSON.parse(json) as T]));
 }
 
 async function readBy<T>(queries: Queries, table: RecordTable, column: string, keys: readonly string[]): Promise<T[]> {
-  const found: T[][] = [];
-  for (const chunk of chunks(keys)) {
-    const rows = await runOften(queries, `${chunk.length} ${table} by ${column}`, chunk, () =>
-      queries.selectFrom(table).select('json').where(column, 'in', chunk),
-    );
-    found.push(parseRows(rows));
-  }
-  return found.flat();
+  if (keys.length === 0) return [];
+  const wanted = keysIn(queries, keys);
+  const rows = await runOften(queries, `${table} by ${column}`, [wanted.parameter], () =>
+    queries.selectFrom(table).select('json').where(wanted.include(column)),
+  );
+  return parseRows(rows);
 }
 
 export function readRecords<T extends RecordTable>(
@@ -42,13 +39,9 @@ export async function readAll<T extends RecordTable>(queries: Queries, table: T)
   return parseRows(await queries.selectFrom(name).select('json').orderBy('id').execute());
 }
 
-export async function readAnswers(queries: Queries, ids: readonly string[]): Promise<StoredAnswer[]> {
-  const found: StoredAnswer[] = [];
-  for (const chunk of chunks(ids)) {
-    const rows = await runOften(queries, `${chunk.length} answers`, chunk, () =>
-      queries.selectFrom('answers').selectAll().where('id', 'in', chunk),
-    );
-    found.push(...rows);
-  }
-  return found;
+export function readAnswers(queries: Queries, ids: readonly string[]): Promise<Pick<StoredAnswer, 'id' | 'reason'>[]> {
+  const wanted = keysIn(queries, ids);
+  return runOften(queries, 'answers', [wanted.parameter], () =>
+    queries.selectFrom('answers').select(['id', 'reason']).where(wanted.include('id')),
+  );
 }

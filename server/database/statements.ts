@@ -1,11 +1,28 @@
-import { CompiledQuery, sql, type Compilable } from 'kysely';
-import type { Queries } from './schema';
+import { CompiledQuery, sql, type Compilable, type RawBuilder } from 'kysely';
+import type { Dialect, Queries } from './schema';
 
 const MOST_KEPT = 500;
-/** Each database spells it in its own way. */
 const PARAMETER = sql`${0}`;
 
 const texts = new Map<string, string>();
+
+function dialectOf(queries: Queries): Dialect {
+  return PARAMETER.compile(queries).sql === '?' ? 'sqlite' : 'postgres';
+}
+
+interface Keys {
+  parameter: unknown;
+  include(column: string): RawBuilder<boolean>;
+}
+
+/** Any number of keys as one parameter, so that one statement serves for all. */
+export function keysIn(queries: Queries, keys: readonly string[]): Keys {
+  if (dialectOf(queries) === 'postgres') {
+    return { parameter: keys, include: (column) => sql`${sql.ref(column)} = any(${keys})` };
+  }
+  const parameter = JSON.stringify(keys);
+  return { parameter, include: (column) => sql`${sql.ref(column)} in (select value from json_each(${parameter}))` };
+}
 
 /**
  * Runs a statement that is on every scan's path. Building one costs more than running it, so that is done once for
@@ -17,7 +34,7 @@ export async function runOften<Row>(
   values: unknown[],
   build: () => Compilable<Row>,
 ): Promise<Row[]> {
-  const key = `${PARAMETER.compile(queries).sql} ${shape}`;
+  const key = `${dialectOf(queries)} ${shape}`;
   if (texts.size > MOST_KEPT) texts.clear();
   const text = texts.get(key) ?? build().compile().sql;
   texts.set(key, text);

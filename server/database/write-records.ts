@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import type { Change, Movement, Row } from '@/lib/warehouse/records';
 import { movementRow } from '@/server/history/keys';
-import { chunks } from './chunks';
 import { deletedRow, DERIVED, recordRow } from './columns';
 import { RECORD_TABLES, type Queries, type RecordRow, type RecordTable } from './schema';
 import { runOften } from './statements';
+
+/** Both databases limit a statement's parameters, and statements of one length are prepared once. */
+const ROWS_A_STATEMENT = 200;
 
 export type StoredChange = Change & { before?: Row | undefined };
 
@@ -16,11 +18,12 @@ export async function insertRows(
   updated: string[] = [],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  for (const chunk of chunks(rows as Record<string, unknown>[])) {
+  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
+    const chunk = rows.slice(start, start + ROWS_A_STATEMENT) as RecordRow[];
     const values = [];
     for (const row of chunk) for (const column of columns) values.push(row[column]);
     await runOften(queries, `insert ${chunk.length} ${table} ${columns} set ${updated}`, values, () => {
-      const insert = queries.insertInto(table as RecordTable).values(chunk as RecordRow[]);
+      const insert = queries.insertInto(table as RecordTable).values(chunk);
       const updates = Object.fromEntries(updated.map((name) => [name, sql.ref<string>(`excluded.${name}`)]));
       return updated.length > 0 ? insert.onConflict((conflict) => conflict.column('id').doUpdateSet(updates)) : insert;
     });

@@ -4,9 +4,9 @@ import { checked } from '@/lib/warehouse/fields';
 import type { MovementFilter, MovementPage } from '@/lib/warehouse/protocol';
 import { matchesFilter } from '@/lib/warehouse/movement-filter';
 import type { Movement } from '@/lib/warehouse/records';
-import { chunks } from '@/server/database/chunks';
 import { parseRows } from '@/server/database/read-records';
 import type { Queries } from '@/server/database/schema';
+import { keysIn } from '@/server/database/statements';
 import { readHead, type Warehouse } from '@/server/warehouse';
 import { bucketOf, keyOf } from './keys';
 
@@ -76,12 +76,12 @@ async function newest(queries: Queries, filter: MovementFilter, before: number, 
 
 async function barcodesOf(queries: Queries, movements: Movement[]): Promise<Record<string, string>> {
   const named = movements.flatMap(({ type, packId, refId }) => (type === 'split' && refId ? [packId, refId] : packId));
-  const barcodes: Record<string, string> = {};
-  for (const ids of chunks([...new Set(named)])) {
-    const packs = await queries.selectFrom('packs').select(['id', 'packByBarcode']).where('id', 'in', ids).execute();
-    for (const { id, packByBarcode } of packs) barcodes[id] = packByBarcode as string;
-  }
-  return barcodes;
+  const packs = await queries
+    .selectFrom('packs')
+    .select(['id', 'packByBarcode'])
+    .where(keysIn(queries, named).include('id'))
+    .execute();
+  return Object.fromEntries(packs.map(({ id, packByBarcode }) => [id, packByBarcode as string]));
 }
 
 export async function searchMovements(

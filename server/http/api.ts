@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { authenticate, requireAdmin } from '@/server/accounts/tokens';
+import { authenticator, requireAdmin } from '@/server/accounts/tokens';
 import { RequestError } from '@/server/errors';
 import { importRoutes } from '@/server/import/routes';
 import { errorSchema } from './answer-schemas';
@@ -19,6 +19,7 @@ const ROUTES = [serviceRoutes, authRoutes, userRoutes, syncRoutes, fileRoutes, h
 /** Registers every route behind the check of its caller. Gives the first segments of their paths. */
 export async function serveApi(app: FastifyInstance, services: Services): Promise<Set<string>> {
   const roots = new Set<string>();
+  const authenticate = authenticator(services.warehouse);
 
   await app.register(swagger, {
     openapi: {
@@ -52,7 +53,7 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
       const { access } = request.routeOptions.config;
       if (access === 'anyone') return;
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      request.caller = await authenticate(services.warehouse, token);
+      request.caller = await authenticate(token);
       if (access === 'admin') requireAdmin(request.caller.user);
     });
 

@@ -34,7 +34,7 @@ export async function importSheet(warehouse: Warehouse, caller: Caller, request:
         author: { userId: admin.id, deviceId: 'import', now: () => began, randomBytes: warehouse.randomBytes },
         indexed: (index, keys) => readIndexed(transaction, index, keys),
         openingStock: (productIds) => readOpeningStock(transaction, productIds),
-        settle: async (entries) => (await settle(writing, admin, entries)).refusals,
+        settle: async (entries) => (await settle(writing, [{ senderId: admin.id, entries }])).refusals,
         async progressed(progress) {
           request.onProgress?.(progress);
           // SQLite answers without ever yielding, and nothing would be sent until the end.

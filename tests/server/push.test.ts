@@ -77,6 +77,19 @@ describe.each(DATABASES)('pushing, on %s', (kind) => {
     expect(outcomes(answers)).toEqual(['applied', ...bad.map(() => 'malformed'), 'applied']);
   });
 
+  it('finds a stored code again, whatever characters it has', async () => {
+    const { admin, office } = await setUp();
+    for (const sku of ['A"\\,{}', 'NULL', 'B\ud800']) {
+      office.product(sku);
+      const [entry] = office.takeEntries() as { edit: object }[];
+      const again = { ...entry, actionId: 'again', edit: { ...entry!.edit, id: randomUUID(), recordId: randomUUID() } };
+      expect(outcomes([...(await admin.push([entry!])), ...(await admin.push([again]))])).toEqual([
+        'applied',
+        'duplicate',
+      ]);
+    }
+  });
+
   it('rejects only the action that the database will not take, and the rest go through', async () => {
     const { server, admin, office, shelf, packs } = await setUp();
     await sql`create unique index one_pack_a_bin on packs ("packsByBin")

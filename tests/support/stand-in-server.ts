@@ -137,8 +137,8 @@ export class StandInServer {
         rows: async (table, ids) => ids.flatMap((id) => records.get(table, id) ?? []),
         indexed: async (index, keys) => keys.flatMap((key) => records.find(index, key)),
       },
-      entries,
-      { sender, lastSeq: this.seq, now: new Date().toISOString() },
+      [{ senderId: sender.id, entries }],
+      { lastSeq: this.seq, now: new Date().toISOString() },
     );
     records.apply(batch.changes);
     for (const { table, id, row } of batch.changes) if (!row) this.deleted.push({ table, id, seq: batch.lastSeq });

@@ -37,8 +37,7 @@ const source: BatchSource = {
 
 async function push(entries: object[], sender = admin) {
   statements = 0;
-  const batch = await settleBatch(source, JSON.parse(JSON.stringify(entries)), {
-    sender,
+  const batch = await settleBatch(source, [{ senderId: sender.id, entries: JSON.parse(JSON.stringify(entries)) }], {
     lastSeq: server.seq,
     now: new Date().toISOString(),
   });

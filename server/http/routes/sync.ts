@@ -11,7 +11,7 @@ import { listsSchema } from '@/server/http/answer-schemas';
 import type { Routes } from '@/server/http/routing';
 import { ChangeWatch } from '@/server/sync/change-watch';
 import { pull } from '@/server/sync/pull';
-import { push } from '@/server/sync/push';
+import { pushesTo } from '@/server/sync/push';
 
 /** All that is asked of a push as a whole. The rules check each action by itself, so that a bad one blocks no other. */
 const anyEntries = z.custom(
@@ -46,6 +46,7 @@ const NOT_A_PAGE = { helmet: false } as const;
 const COMPRESSED_FROM = 512 * 1024;
 
 export const syncRoutes: Routes = async (app, { warehouse }) => {
+  const push = pushesTo(warehouse);
   const watch = new ChangeWatch(warehouse);
   app.addHook('preClose', async () => watch.stop());
 
@@ -65,7 +66,9 @@ export const syncRoutes: Routes = async (app, { warehouse }) => {
       if (body.length > LIMITS.pushEntries) {
         throw new RequestError(413, 'too_large', `A push can have at most ${figure(LIMITS.pushEntries)} entries.`);
       }
-      return push(warehouse, caller, body, {
+      return push({
+        senderId: caller.user.id,
+        entries: body,
         identity: headers[WAREHOUSE_HEADER] as string | undefined,
         onFault: (err) => log.error({ err }, 'An action could not be saved, and was rejected'),
       });
