@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { v4 as uuidV4, v7 as uuidV7 } from 'uuid';
 import type { RandomBytes } from '@/lib/warehouse/barcodes';
 import { foundingRecords } from '@/lib/warehouse/founding';
@@ -7,6 +6,7 @@ import { connect, type Database } from './database/connect';
 import { migrate } from './database/migrate';
 import type { Head, Queries } from './database/schema';
 import { writeChanges } from './database/write-records';
+import { pooledRandomBytes } from './random';
 
 /** What a simulation replaces, to be repeatable and to reach the bounds with few records. */
 export interface Conditions {
@@ -21,7 +21,7 @@ export interface Conditions {
 
 export const REAL_CONDITIONS: Conditions = {
   now: () => Date.now(),
-  randomBytes,
+  randomBytes: pooledRandomBytes,
   deviceMovements: LIMITS.deviceMovements,
   pageRows: 5000,
   pageBytes: 4 * 1024 * 1024,

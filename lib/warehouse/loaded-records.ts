@@ -32,12 +32,13 @@ class Wanted<Name> {
 
 /**
  * The part of a database that a batch reads. The rules are synchronous, so a read of something not yet loaded finds
- * nothing and is noted; the batch then loads all that was noted in a few statements, and runs again.
+ * nothing and is noted; the batch then loads all that was noted in a few statements, and runs again if any exists.
  */
 export class LoadedRecords implements Records {
   private readonly held = new MemoryRecords();
   private readonly ids = new Wanted<Table>();
   private readonly keys = new Wanted<RuleIndex>();
+  private loaded = 0;
 
   constructor(private readonly source: RecordSource) {}
 
@@ -76,15 +77,17 @@ export class LoadedRecords implements Records {
     if (entry.pack?.poLineId) this.get('poLines', entry.pack.poLineId);
   }
 
-  /** False if nothing was missing, so that the last pass saw the true records. */
+  /** False if nothing that was missing exists, so that the last pass saw the true records. */
   async loadMissing(): Promise<boolean> {
     const [ids, keys] = [this.ids.take(), this.keys.take()];
+    const before = this.loaded;
     for (const [table, wanted] of ids) this.hold(table, await this.source.rows(table, wanted));
     for (const [index, wanted] of keys) this.hold(INDEXES[index].table, await this.source.indexed(index, wanted));
-    return ids.size + keys.size > 0;
+    return this.loaded > before;
   }
 
   private hold(table: Table, rows: Row[]): void {
+    this.loaded += rows.length;
     for (const row of rows) this.held.set(table, row.id, row);
   }
 }

@@ -64,7 +64,7 @@ export class Scene {
   }
 
   edit(edit: Unsigned<Edit>): void {
-    this.add({ edit: { ...this.signature(), ...edit } });
+    this.add({ edit: this.signed(edit) });
   }
 
   /** Writes a Movement of the pack as it was when scanned, and returns the Movement's id. */
@@ -73,13 +73,7 @@ export class Scene {
     moved: Moved,
     newPack?: MovementEntry['pack'],
   ): string {
-    const movement = {
-      ...this.signature(),
-      packId: pack.id,
-      productId: pack.productId,
-      fromBinId: pack.binId,
-      ...moved,
-    };
+    const movement = this.signed({ packId: pack.id, productId: pack.productId, fromBinId: pack.binId, ...moved });
     this.add({
       movement,
       ...(pack.lastMovementId && { basedOn: pack.lastMovementId }),
@@ -88,13 +82,13 @@ export class Scene {
     return movement.id;
   }
 
-  private signature(): Pick<Edit, 'id' | 'userId' | 'at'> {
-    return { id: this.newId(), userId: this.author.userId, at: this.at };
+  private signed<Body>(body: Body): Body & Pick<Edit, 'id' | 'userId' | 'at'> {
+    return { id: this.newId(), userId: this.author.userId, at: this.at, ...body };
   }
 
   /** Checked as the server will check it, so that nothing is queued that it cannot read. */
   private add(body: object): void {
-    const read = attempt(() => checked(schemaFor(body), { ...body, deviceId: this.author.deviceId }));
+    const read = attempt(() => checked(schemaFor(body), { deviceId: this.author.deviceId, ...body }));
     if (!read.ok) throw new Refused({ ...read.refusal, field: read.refusal.field?.split('.').pop() });
     read.value.actionId = bodyOf(this.entries[0] ?? read.value).id;
     this.entries.push(read.value);

@@ -41,7 +41,7 @@ export class Booking extends Draft {
 
   insert<T extends Table>(table: T, row: Omit<Tables[T], 'seq'> & { id: string }): Tables[T] {
     if (this.get(table, row.id)) refuse('already_booked', `This ${NOUNS[table]} is already booked.`);
-    return this.update(table, row as Tables[T], {});
+    return this.update(table, { seq: this.seq, ...row } as Tables[T], {});
   }
 
   update<T extends Table>(table: T, row: Tables[T], patch: Partial<Tables[T]>): Tables[T] {
