@@ -41,6 +41,18 @@ export function pause(clock: Clock): Promise<void> {
   return new Promise((resolve) => clock.after(0, resolve));
 }
 
+const SLICE_MILLISECONDS = 8;
+
+/** Gives what to await between short steps. A timer can take a whole frame, so it pauses only once a slice is used up. */
+export function pacer(clock: Clock): () => Promise<void> {
+  let began = clock.now();
+  return async () => {
+    if (Math.abs(clock.now() - began) < SLICE_MILLISECONDS) return;
+    await pause(clock);
+    began = clock.now();
+  };
+}
+
 /** Platforms word a full disk each in their own way, so any failed write is tried again while room can be made. */
 export async function insisting(write: () => Promise<void>, makeRoom: () => Promise<boolean>): Promise<void> {
   for (;;) {

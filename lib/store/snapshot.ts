@@ -1,7 +1,7 @@
 import { MemoryRecords } from '@/lib/warehouse/memory-records';
 import type { Change } from '@/lib/warehouse/records';
 import { fillPage, keysOf, PAGE_PREFIX, readPage, type Line, type Page } from './pages';
-import { insisting, pause, sizesOf, type StorePlatform } from './platform';
+import { insisting, pacer, sizesOf, type StorePlatform } from './platform';
 
 const MANIFEST = 'manifest';
 const PAGES_READ_AHEAD = 8;
@@ -92,10 +92,11 @@ export class Snapshot {
     const dropHistory = (): Promise<boolean> => this.dropOldestHistory(next);
     const dropAnything = async (): Promise<boolean> => (await dropHistory()) || makeRoom();
     const { storage, clock } = this.platform;
+    const pace = pacer(clock);
     try {
       for (const log of ['live', 'history'] as const) {
         for (let start = 0; start < revision[log].length;) {
-          if (written.length > 0) await pause(clock);
+          await pace();
           const { page, pairs } = fillPage(this.nextPage++, revision[log], start, sizesOf(this.platform).pageLength);
           written.push(page);
           start += page.lines;

@@ -1,11 +1,12 @@
 import type { Store } from '@/lib/store/store';
-import type { PullPage } from '@/lib/warehouse/protocol';
+import { NEXT_PAGE_HEADER, type PullPage } from '@/lib/warehouse/protocol';
 import { TABLES, type Change, type Role, type RowsByTable } from '@/lib/warehouse/records';
-import { foreignAnswer, ServerError, type ServerLink } from './server-link';
+import { foreignAnswer, ServerError, type Call, type ServerLink } from './server-link';
 
 const WAIT_SECONDS = 10;
 const FIRST_SMALLER_PAGE = 2000;
 const SMALLEST_PAGE = 50;
+const PAGES_AHEAD = 2;
 
 /** The pages of a pull so far. They are shown together or not at all, so never half an action. */
 interface Staged {
@@ -15,6 +16,17 @@ interface Staged {
   movements: number;
   answered: Set<string>;
   floor: number;
+}
+
+/** A page that has been asked for. */
+interface Asked {
+  since: string | undefined;
+  /** Whatever was acknowledged before the request is in the answer's state. */
+  acknowledged: number;
+  /** Where the following page starts, as soon as that is known. Null if there is none, or no answer came. */
+  next: Promise<string | null>;
+  /** Null if the wait was given up. */
+  page: Promise<PullPage | null>;
 }
 
 export function changesIn(rows: Partial<RowsByTable>, changes: Change[] = []): Change[] {
@@ -28,6 +40,7 @@ function begin(since: string | undefined): Staged {
 
 export class Puller {
   private staged: Staged | null = null;
+  private ahead: Asked[] = [];
   private limit: number | undefined;
   private abandonWait: (() => void) | null = null;
 
@@ -61,11 +74,9 @@ export class Puller {
     const { store } = this;
     const { replica } = store;
     const covered = replica.position?.coveredThrough ?? 0;
-    // Whatever was acknowledged before this request is in the answer's state.
-    const acknowledged = store.acknowledgedThrough;
     const staged = (this.staged ??= begin(this.cursor));
-    const isCaughtUp = staged.since === this.cursor && !staged.afresh && acknowledged <= covered;
-    const page = await this.fetchPage(staged.since, mayWait && isCaughtUp ? WAIT_SECONDS : 0);
+    const isCaughtUp = staged.since === this.cursor && !staged.afresh && store.acknowledgedThrough <= covered;
+    const { page, acknowledged } = await this.receive(staged.since, mayWait && isCaughtUp ? WAIT_SECONDS : 0);
     if (!page || store.replica !== replica) return null;
     if (page.role !== store.profile.user?.role) {
       this.onNewRole(page.role);
@@ -97,12 +108,43 @@ export class Puller {
     return false;
   }
 
-  /** Null if the wait was given up. */
-  private async fetchPage(since: string | undefined, wait: number): Promise<PullPage | null> {
+  /** The server makes the following pages while this one is read, unless the line is too slow to carry them. */
+  private async receive(
+    since: string | undefined,
+    wait: number,
+  ): Promise<{ page: PullPage | null; acknowledged: number }> {
+    const [first, ...following] = this.ahead.splice(0);
+    const asked = first && first.since === since ? first : this.ask(since, wait);
+    if (asked !== first) following.length = 0;
+    while (following.length < PAGES_AHEAD && this.limit === undefined) {
+      const next = await (following.at(-1) ?? asked).next;
+      if (!next) break;
+      following.push(this.ask(next, 0));
+    }
+    const page = await asked.page;
+    // Only now: a page that has to be asked for again would be newer than those after it.
+    if (page) this.ahead = following;
+    return { page, acknowledged: asked.acknowledged };
+  }
+
+  private ask(since: string | undefined, wait: number): Asked {
+    const acknowledged = this.store.acknowledgedThrough;
+    let tellNext: (cursor: string | null) => void;
+    const next = new Promise<string | null>((resolve) => (tellNext = resolve));
+    const page = this.fetchPage(since, wait, (headers) => tellNext(headers.get(NEXT_PAGE_HEADER)));
+    void page.catch(() => null).then(() => tellNext(null));
+    return { since, acknowledged, next, page };
+  }
+
+  private async fetchPage(
+    since: string | undefined,
+    wait: number,
+    onHeaders: Call['onHeaders'],
+  ): Promise<PullPage | null> {
     const query = { since, wait, deviceId: this.store.profile.deviceId, limit: this.limit };
     const onStart = (abandon: () => void): void => void (this.abandonWait = wait > 0 ? abandon : null);
     try {
-      const page = await this.link.json<PullPage | null>('GET', '/sync/pull', { query, onStart });
+      const page = await this.link.json<PullPage | null>('GET', '/sync/pull', { query, onStart, onHeaders });
       if (typeof page?.cursor !== 'string') throw foreignAnswer();
       if (!page.more) this.limit = undefined;
       return page;

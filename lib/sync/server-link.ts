@@ -37,6 +37,8 @@ export interface Call {
   timeOut?: number;
   /** Is handed what gives the call up. */
   onStart?(abandon: () => void): void;
+  /** Hears that the answer is a success, before its body is read. */
+  onHeaders?(headers: Incoming['headers']): void;
 }
 
 /** What an answer can reveal that ends the link: a restore or another warehouse, and a refused sign-in. */
@@ -143,6 +145,7 @@ export class ServerLink {
         const error = response.status >= 400 ? await errorIn(response) : null;
         if (!controller.signal.aborted) this.heed(response.headers.get(WAREHOUSE_HEADER), error);
         if (error) throw error;
+        call.onHeaders?.(response.headers);
         return read(response);
       });
       return await Promise.race([givenUp, answered]);

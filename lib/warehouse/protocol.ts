@@ -30,6 +30,9 @@ export function readCursor(text: string): Cursor | null {
  */
 export const WAREHOUSE_HEADER = 'warehouse-epoch';
 
+/** On a page of a pull that is not the last, its `cursor`: a device can ask for the next page while it reads this one. */
+export const NEXT_PAGE_HEADER = 'next-cursor';
+
 export interface ApiError {
   error: string;
   message: string;

@@ -8,16 +8,22 @@ import type { ChangeWatch } from './change-watch';
 import { checkedCursor } from './identity';
 import { nextPage, type Page } from './page';
 
-export type PullQuery = Partial<z.output<typeof pullQuerySchema>>;
+type PullQuery = z.output<typeof pullQuerySchema>;
 
-function listFor(viewer: User, table: Table, list = ''): string {
-  if (!list || !isRestricted(viewer, table)) return `[${list}]`;
-  const rows = JSON.parse(`[${list}]`) as Row[];
-  return JSON.stringify(rows.flatMap((row) => shownTo(viewer, table, row) ?? []));
+const OPENINGS = TABLES.map((table, at) => ({
+  table,
+  opening: Buffer.from(`${at ? '],' : '{"changes":{'}"${table}":[`),
+}));
+
+function listFor(viewer: User, table: Table, list: Buffer[] = []): Buffer[] {
+  if (list.length === 0 || !isRestricted(viewer, table)) return list;
+  const rows = JSON.parse(`[${list.join('')}]`) as Row[];
+  return [Buffer.from(JSON.stringify(rows.flatMap((row) => shownTo(viewer, table, row) ?? [])).slice(1, -1))];
 }
 
-function pageText({ lists, deleted, answered, floor, cursor, more }: Page, viewer: User, deviceId?: string): string {
-  const changes = TABLES.map((table) => `"${table}":${listFor(viewer, table, lists[table])}`);
+function pageJson({ lists, deleted, answered, floor, cursor, more }: Page, viewer: User, deviceId?: string): Buffer {
+  const pieces: Buffer[] = [];
+  for (const { table, opening } of OPENINGS) pieces.push(opening, ...listFor(viewer, table, lists[table]));
   const rest: Omit<PullPage, 'changes'> = {
     deleted,
     answered: answered.filter((answer) => answer.deviceId === deviceId).map(({ id }) => id),
@@ -26,18 +32,24 @@ function pageText({ lists, deleted, answered, floor, cursor, more }: Page, viewe
     cursor: writeCursor(cursor),
     more,
   };
-  return `{"changes":{${changes.join(',')}},${JSON.stringify(rest).slice(1)}`;
+  return Buffer.concat([...pieces, Buffer.from(`]},${JSON.stringify(rest).slice(1)}`)]);
 }
 
-/** A `PullPage` as JSON text: the stored records are passed on without being parsed. With no `watch` it never waits. */
+interface Pulled {
+  /** A `PullPage`. The stored records are passed on without being parsed. */
+  json: Buffer;
+  /** Its cursor, if more follows. */
+  next: string | null;
+}
+
 export async function pull(
   warehouse: Warehouse,
   { user, head }: Caller,
   { since, wait, deviceId, limit = Infinity }: PullQuery,
-  watch?: ChangeWatch,
-): Promise<string> {
+  watch: ChangeWatch,
+): Promise<Pulled> {
   const cursor = since ? checkedCursor(head, since) : undefined;
-  const waits = watch && wait && cursor && cursor.floor === undefined;
+  const waits = wait && cursor && cursor.floor === undefined;
   const headSeq = waits ? Math.max(head.seq, await watch.past(cursor.seq, wait)) : head.seq;
   const page = await nextPage(
     warehouse,
@@ -46,5 +58,5 @@ export async function pull(
   );
   // The caller may have been disabled or demoted while waiting.
   const viewer = page.lists.users || page.more ? await currentUser(warehouse.queries, user.id) : user;
-  return pageText(page, viewer, deviceId);
+  return { json: pageJson(page, viewer, deviceId), next: page.more ? writeCursor(page.cursor) : null };
 }

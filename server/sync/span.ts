@@ -1,6 +1,6 @@
 import { CompiledQuery, sql } from 'kysely';
 import { TABLES, type Table } from '@/lib/warehouse/records';
-import type { Queries } from '@/server/database/schema';
+import type { Dialect, Queries } from '@/server/database/schema';
 import type { Warehouse } from '@/server/warehouse';
 
 /** Sequences above `after`, up to and including `upTo`. */
@@ -11,8 +11,8 @@ export interface Span {
 }
 
 export interface SpanRecords {
-  /** Each table's records as JSON, joined by commas. */
-  lists: Partial<Record<Table, string>>;
+  /** Each table's records as JSON, with commas between them, in pieces. */
+  lists: Partial<Record<Table, Buffer[]>>;
   deleted: { table: Table; id: string }[];
 }
 
@@ -25,33 +25,57 @@ function stretches(liveOnly: boolean): { table: Table; rows: string }[] {
   });
 }
 
-function sizeSql(liveOnly: boolean): string {
-  const sizes = stretches(liveOnly).map(({ rows }) => `select seq, octet_length(json) as size from ${rows}`);
+/** The two longest tables have rows of about one size, so a page is measured without reading them. */
+const USUAL_BYTES: Partial<Record<Table, number>> = { packs: 650, movements: 500 };
+
+function sizeSql(liveOnly: boolean, dialect: Dialect): string {
+  const sizes = stretches(liveOnly).map(({ table, rows }) => {
+    const stretch = `select seq, ${USUAL_BYTES[table] ?? 'octet_length(json)'} as size from ${rows}`;
+    // SQLite merges the stretches by itself. PostgreSQL would read each to its end, and sort them.
+    return dialect === 'sqlite' ? stretch : `(${stretch} order by seq limit $3 + 0)`;
+  });
   // With a bare parameter as its limit, SQLite would prepare the statement again at every run.
   return `select count(*) as count, max(seq) as last, sum(size) as bytes
           from (${sizes.join(' union all ')} order by seq limit $3 + 0) as page`;
 }
 
-function recordsSql(liveOnly: boolean): string {
+function recordsSql(liveOnly: boolean, dialect: Dialect): string {
+  // As bytes, the text is not decoded only to be encoded again. PostgreSQL would send bytes in hexadecimal.
+  const list = dialect === 'sqlite' ? `cast(string_agg(json, ',') as blob)` : `string_agg(json, ',')`;
   const lists = stretches(liveOnly).map(({ table, rows }) => {
     const deleted = table === 'movements' ? 'null' : `string_agg(case when json is null then id end, ',')`;
     const from = table === 'movements' ? `(select json from ${rows} order by seq) as ordered` : rows;
-    return `select '${table}' as "table", string_agg(json, ',') as list, ${deleted} as deleted from ${from}`;
+    return `select '${table}' as "table", ${list} as list, ${deleted} as deleted from ${from}`;
   });
   return lists.join(' union all ');
 }
 
-// Written out once: building these long statements would cost more than running them on a short span.
-const WHOLE = { size: sizeSql(false), records: recordsSql(false) };
-const LIVE_ONLY = { size: sizeSql(true), records: recordsSql(true) };
-
 const PARAMETER = /\$(\d)/g;
+const COMMA = Buffer.from(',');
 
-async function run<T>({ dialect }: Warehouse, snapshot: Queries, text: string, values: number[]): Promise<T[]> {
-  if (dialect === 'postgres') return (await snapshot.executeQuery<T>(CompiledQuery.raw(text, values))).rows;
-  // SQLite's driver takes a value for each place where one is used.
-  const each = Array.from(text.matchAll(PARAMETER), ([, position]) => values[Number(position) - 1]);
-  return (await snapshot.executeQuery<T>(CompiledQuery.raw(text.replace(PARAMETER, '?'), each))).rows;
+/** Each is written out once: building these long statements would cost more than running them on a short span. */
+const statements = new Map<string, { text: string; places: number[] }>();
+
+async function run<T>(
+  { dialect }: Warehouse,
+  snapshot: Queries,
+  build: typeof recordsSql,
+  { after, upTo, liveOnly }: Span,
+  ...others: number[]
+): Promise<T[]> {
+  const values = [after, upTo, ...others];
+  const key = `${build.name} ${liveOnly} ${dialect}`;
+  let statement = statements.get(key);
+  if (!statement) {
+    const text = build(liveOnly, dialect);
+    // SQLite's driver takes a value for each place where one is used.
+    const places = Array.from(text.matchAll(PARAMETER), ([, position]) => Number(position) - 1);
+    statement =
+      dialect === 'sqlite' ? { text: text.replace(PARAMETER, '?'), places } : { text, places: [...values.keys()] };
+    statements.set(key, statement);
+  }
+  const parameters = statement.places.map((place) => values[place]);
+  return (await snapshot.executeQuery<T>(CompiledQuery.raw(statement.text, parameters))).rows;
 }
 
 /** The last sequence before the next action begins, if one does. */
@@ -70,9 +94,8 @@ export async function endOfAction(snapshot: Queries, seq: number): Promise<numbe
 /** As much of the span as makes one page. */
 export async function firstPageOf(warehouse: Warehouse, snapshot: Queries, span: Span, rows: number): Promise<Span> {
   type Size = { count: number; last: number; bytes: number };
-  const text = (span.liveOnly ? LIVE_ONLY : WHOLE).size;
   for (let most = rows; ;) {
-    const [size] = await run<Size>(warehouse, snapshot, text, [span.after, span.upTo, most]);
+    const [size] = await run<Size>(warehouse, snapshot, sizeSql, span, most);
     const { count, last, bytes } = size as Size;
     if (bytes > warehouse.pageBytes && count > 1) most = Math.ceil((count * 0.5 * warehouse.pageBytes) / bytes);
     else if (count < most) return span;
@@ -81,11 +104,11 @@ export async function firstPageOf(warehouse: Warehouse, snapshot: Queries, span:
 }
 
 export async function readSpan(warehouse: Warehouse, snapshot: Queries, span: Span): Promise<SpanRecords> {
-  type Stretch = { table: Table; list: string | null; deleted: string | null };
-  const text = (span.liveOnly ? LIVE_ONLY : WHOLE).records;
+  type Stretch = { table: Table; list: Buffer | string | null; deleted: string | null };
   const records: SpanRecords = { lists: {}, deleted: [] };
-  for (const { table, list, deleted } of await run<Stretch>(warehouse, snapshot, text, [span.after, span.upTo])) {
-    if (list) records.lists[table] = records.lists[table] ? `${records.lists[table]},${list}` : list;
+  for (const { table, list, deleted } of await run<Stretch>(warehouse, snapshot, recordsSql, span)) {
+    const bytes = typeof list === 'string' ? Buffer.from(list) : list;
+    if (bytes) records.lists[table] = records.lists[table]?.concat(COMMA, bytes) ?? [bytes];
     for (const id of deleted?.split(',') ?? []) records.deleted.push({ table, id });
   }
   return records;

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Outgoing } from '@/lib/sync/platform';
+import { NEXT_PAGE_HEADER, WAREHOUSE_HEADER } from '@/lib/warehouse/protocol';
 import { connect } from '@/server/database/connect';
 import { buildApp } from '@/server/http/app';
 import { readSettings } from '@/server/settings';
@@ -14,6 +15,7 @@ const settings = readSettings({ LOG_LEVEL: 'error' });
 export interface Reply {
   status: number;
   identity: string | null;
+  next?: string;
   text: string;
 }
 
@@ -53,7 +55,8 @@ export class Host {
     const payload = body instanceof Uint8Array ? Buffer.from(body) : body;
     const reply = await this.app.inject({ method: method as 'GET', url, headers, payload });
     if (method !== 'GET') this.seq = (await readHead(this.warehouse.queries)).seq;
-    return { status: reply.statusCode, identity: reply.headers['warehouse-epoch'] as string, text: reply.body };
+    const { [WAREHOUSE_HEADER]: identity, [NEXT_PAGE_HEADER]: next } = reply.headers as Record<string, string>;
+    return { status: reply.statusCode, identity: identity!, next, text: reply.body };
   }
 
   async stop() {

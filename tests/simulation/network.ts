@@ -1,4 +1,5 @@
 import type { Incoming, Outgoing } from '@/lib/sync/platform';
+import { NEXT_PAGE_HEADER } from '@/lib/warehouse/protocol';
 import type { Reply } from './host';
 import type { World } from './world';
 
@@ -64,7 +65,7 @@ export class Network {
           if (!request.signal.aborted) line.onDelivered(path, reply);
           resolve({
             status: reply.status,
-            headers: { get: () => reply.identity },
+            headers: { get: (name) => (name === NEXT_PAGE_HEADER ? (reply.next ?? null) : reply.identity) },
             text: async () => reply.text,
             arrayBuffer: async () => new TextEncoder().encode(reply.text).buffer,
           });

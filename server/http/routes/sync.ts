@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { editEntrySchema, movementEntrySchema } from '@/lib/warehouse/entries';
 import { FIELDS, id } from '@/lib/warehouse/fields';
 import { LIMITS } from '@/lib/warehouse/limits';
-import { pullQuerySchema, WAREHOUSE_HEADER } from '@/lib/warehouse/protocol';
+import { NEXT_PAGE_HEADER, pullQuerySchema, WAREHOUSE_HEADER } from '@/lib/warehouse/protocol';
 import { TABLES } from '@/lib/warehouse/records';
 import { figure } from '@/lib/warehouse/wording';
 import { RequestError } from '@/server/errors';
@@ -87,8 +87,9 @@ export const syncRoutes: Routes = async (app, { warehouse }) => {
       },
     },
     async ({ caller, query }, reply) => {
-      const page = await pull(warehouse, caller, query, watch);
-      return reply.type('application/json').send(page);
+      const { json, next } = await pull(warehouse, caller, query, watch);
+      if (next) reply.header(NEXT_PAGE_HEADER, next);
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 };
