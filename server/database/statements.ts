@@ -1,13 +1,12 @@
-import { CompiledQuery, sql, type Compilable, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, SqliteIntrospector, type Compilable, type RawBuilder } from 'kysely';
 import type { Dialect, Queries } from './schema';
 
 const MOST_KEPT = 500;
-const PARAMETER = sql`${0}`;
 
 const texts = new Map<string, string>();
 
 function dialectOf(queries: Queries): Dialect {
-  return PARAMETER.compile(queries).sql === '?' ? 'sqlite' : 'postgres';
+  return queries.introspection instanceof SqliteIntrospector ? 'sqlite' : 'postgres';
 }
 
 interface Keys {
@@ -16,7 +15,7 @@ interface Keys {
 }
 
 /** Any number of keys as one parameter, so that one statement serves for all. */
-export function keysIn(queries: Queries, keys: readonly string[]): Keys {
+export function keysIn(queries: Queries, keys: readonly (string | number)[]): Keys {
   if (dialectOf(queries) === 'postgres') {
     return { parameter: keys, include: (column) => sql`${sql.ref(column)} = any(${keys})` };
   }

@@ -6,7 +6,7 @@ import { matchesFilter } from '@/lib/warehouse/movement-filter';
 import type { Movement } from '@/lib/warehouse/records';
 import { parseRows } from '@/server/database/read-records';
 import type { Queries } from '@/server/database/schema';
-import { keysIn } from '@/server/database/statements';
+import { keysIn, runOften } from '@/server/database/statements';
 import { readHead, type Warehouse } from '@/server/warehouse';
 import { bucketOf, keyOf } from './keys';
 
@@ -51,12 +51,12 @@ async function bucketsToSearch(queries: Queries, before: number, during?: Condit
   return rows.map(({ number }) => number);
 }
 
-type Found = { seq: number; json: string };
-
-async function newest(queries: Queries, filter: MovementFilter, before: number, count: number): Promise<Found[]> {
-  const movements = queries.selectFrom('movements').select(['seq', 'json']).limit(sql.lit(count));
+/** The sequences alone, which the indexes hold: of a busy day's Movements, only one page is then read. */
+async function newest(queries: Queries, filter: MovementFilter, before: number, count: number): Promise<number[]> {
+  const movements = queries.selectFrom('movements').select('seq').limit(sql.lit(count));
   const [leading, ...others] = conditionsOf(filter);
-  if (!leading) return movements.where('seq', '<', before).orderBy('seq', 'desc').execute();
+  if (!leading)
+    return (await movements.where('seq', '<', before).orderBy('seq', 'desc').execute()).map(({ seq }) => seq);
 
   // A "+" keeps the planner from choosing that column's index over the leading one.
   const rest = others.map(({ columns, test }) => columns.map((column) => test(sql`+${sql.ref(column)}`)));
@@ -67,11 +67,19 @@ async function newest(queries: Queries, filter: MovementFilter, before: number, 
     .where(sql<boolean>`bucket in (${sql.raw(buckets.join())}) and +seq < ${before}`)
     .orderBy('bucket', 'desc')
     .orderBy('seq', 'desc');
-  const found = new Map<number, Found>();
+  const found = new Set<number>();
   for (const column of leading.columns) {
-    for (const row of await narrowed.where(leading.test(sql.ref(column))).execute()) found.set(row.seq, row);
+    for (const { seq } of await narrowed.where(leading.test(sql.ref(column))).execute()) found.add(seq);
   }
-  return [...found.values()].sort((a, b) => b.seq - a.seq).slice(0, count);
+  return [...found].sort((one, other) => other - one).slice(0, count);
+}
+
+async function readMovements(queries: Queries, sequences: number[]): Promise<Movement[]> {
+  const wanted = keysIn(queries, sequences);
+  const rows = await runOften(queries, 'movements', [wanted.parameter], () =>
+    queries.selectFrom('movements').select('json').where(wanted.include('seq')).orderBy('seq', 'desc'),
+  );
+  return parseRows(rows);
 }
 
 async function barcodesOf(queries: Queries, movements: Movement[]): Promise<Record<string, string>> {
@@ -93,7 +101,7 @@ export async function searchMovements(
   const found = await newest(queries, filter, below, limit + 1);
   const page = found.slice(0, limit);
   // Two ids can share a hash.
-  const movements = parseRows<Movement>(page).filter((movement) => matchesFilter(movement, filter));
-  const next = found.length > limit ? String(page.at(-1)?.seq) : null;
+  const movements = (await readMovements(queries, page)).filter((movement) => matchesFilter(movement, filter));
+  const next = found.length > limit ? String(page.at(-1)) : null;
   return { movements, barcodes: await barcodesOf(queries, movements), next };
 }

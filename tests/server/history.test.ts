@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { deleteRecord, updateRecord } from '@/lib/warehouse/actions/records';
 import { putAway } from '@/lib/warehouse/actions/storing';
 import { MOVEMENT_TYPES } from '@/lib/warehouse/entries';
 import { TOTE_BIN_ID } from '@/lib/warehouse/founding';
@@ -97,7 +98,7 @@ describe.each(DATABASES)('searching history, on %s', (kind) => {
   });
 
   it('searches old records by their words, taking every character as typed', async () => {
-    const { everyPage } = await setUp();
+    const { everyPage, records } = await setUp();
     const found = async (q: string) =>
       (await everyPage('/archive/salesOrders', 'rows', { q })).map((row) => row.number);
     expect(await found('SÖHNE müller')).toEqual(['SO-0']);
@@ -105,8 +106,31 @@ describe.each(DATABASES)('searching history, on %s', (kind) => {
     expect(await found('a_b')).toEqual(['SO-3']);
     expect(await found('склад')).toEqual(['SO-5']);
     expect(await found("' or '1'='1")).toEqual([]);
+    const { barcode } = records.all('packs')[0]!;
+    expect(await everyPage('/archive/packs', 'rows', { q: barcode.slice(1) })).toMatchObject([{ barcode }]);
+    for (const q of ['%', 'pk_']) expect(await everyPage('/archive/packs', 'rows', { q })).toEqual([]);
     const dispatches = await everyPage('/archive/dispatches', 'rows', { limit: 4 });
     expect(dispatches.map(({ note }) => note.order.number.at(-1)).join('')).toBe('123450');
+  });
+
+  it('searches records as they are now, also after an earlier search, and over any pages', async () => {
+    const { office, send, products, everyPage } = await setUp();
+    const found = async (q: string) =>
+      (await everyPage('/archive/salesOrders', 'rows', { q, limit: 1 })).map((row) => row.number);
+    const add = (number: string, hours: number) => {
+      office.author.now = () => START + hours * HOUR;
+      return office.salesOrder(number, [[products[0]!, 1]], { customer: 'Steel Ltd' });
+    };
+    const [renamed, deleted] = [add('SO-7', 7), add('SO-8', 8)];
+    await send();
+    expect(await found('steel')).toEqual(['SO-8', 'SO-7', 'SO-1', 'SO-2']);
+
+    office.act(updateRecord('salesOrders', renamed, { customer: 'Brass Ltd' }));
+    office.act(deleteRecord('salesOrders', deleted.id));
+    add('SO-9', 4.5);
+    await send();
+    expect(await found('steel')).toEqual(['SO-1', 'SO-9', 'SO-2']);
+    expect(await found('brass')).toEqual(['SO-7']);
   });
 
   it("gives pick figures by date, and staff none of a colleague's", async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ARCHIVE_TABLES, archiveSearchSchema, movementFilterSchema, pagingSchema } from '@/lib/warehouse/protocol';
-import { searchArchive } from '@/server/history/archive';
+import { Archive } from '@/server/history/archive';
 import { readFamily } from '@/server/history/family';
 import { searchMovements } from '@/server/history/movements';
 import { listsSchema, recordSchema } from '@/server/http/answer-schemas';
@@ -11,6 +11,8 @@ const next = z.string().nullable().describe('Pass it as `before` for the followi
 const records: z.ZodType<object[]> = z.array(recordSchema);
 
 export const historyRoutes: Routes = async (app, { warehouse }) => {
+  const archive = new Archive(warehouse);
+
   app.get(
     '/movements',
     {
@@ -33,7 +35,7 @@ export const historyRoutes: Routes = async (app, { warehouse }) => {
         response: { 200: z.object({ rows: records, next }) },
       },
     },
-    ({ caller, params, query }) => searchArchive(warehouse, caller.user, params.table, query),
+    ({ caller, params, query }) => archive.search(caller.user, params.table, query),
   );
 
   app.get(
