@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect as Driver } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect as Driver } from 'kysely';
 import pg from 'pg';
 import type { Dialect, Queries, Schema } from './schema';
 
@@ -9,6 +9,7 @@ export interface Database {
 }
 
 const PREPARED_STATEMENTS = 200;
+const CHECKPOINTS = 'wal_autocheckpoint = 20000';
 
 function sqlite(file: string): Driver {
   const database = new Sqlite(file, { timeout: 10_000 });
@@ -17,15 +18,15 @@ function sqlite(file: string): Driver {
   database.pragma('synchronous = FULL');
   database.pragma('cache_size = -49152');
   database.pragma('temp_store = MEMORY');
-  database.pragma('wal_autocheckpoint = 20000');
+  database.pragma(CHECKPOINTS);
   database.pragma('journal_size_limit = 134217728');
 
   // Kysely prepares a statement at each run, which costs more than running most of ours.
   const statements = new Map<string, Sqlite.Statement>();
-  function prepare(sql: string): Sqlite.Statement {
-    const statement = statements.get(sql) ?? database.prepare(sql);
-    statements.delete(sql);
-    statements.set(sql, statement);
+  function prepare(text: string): Sqlite.Statement {
+    const statement = statements.get(text) ?? database.prepare(text);
+    statements.delete(text);
+    statements.set(text, statement);
     if (statements.size > PREPARED_STATEMENTS) statements.delete(statements.keys().next().value as string);
     return statement;
   }
@@ -65,6 +66,13 @@ export function connect(location: string): Database {
 /** All that `work` reads is from one moment, and it holds up no writer in another process. */
 export function inSnapshot<T>({ queries }: Database, work: (snapshot: Queries) => Promise<T>): Promise<T> {
   return queries.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
+}
+
+/** After a very large commit, SQLite would take as long again to fold its log in. This leaves that to the next one. */
+export async function withoutCheckpoint<T>({ dialect, queries }: Database, work: () => Promise<T>): Promise<T> {
+  if (dialect !== 'sqlite') return work();
+  await sql`pragma wal_autocheckpoint = 0`.execute(queries);
+  return work().finally(() => sql.raw(`pragma ${CHECKPOINTS}`).execute(queries));
 }
 
 /** True where the database refused the values themselves, so that sending them again cannot help. */

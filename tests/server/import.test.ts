@@ -23,6 +23,15 @@ async function site(kind: string) {
       headers: { 'content-type': 'text/csv', ...headers },
     });
 
+  async function streamed(path: string, body: string) {
+    const headers = { authorization: `Bearer ${admin.token}`, accept: 'application/x-ndjson' };
+    const answer = await fetch(`${server.url}/import/${path}`, { method: 'POST', headers, body });
+    return (await answer.text())
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+  }
+
   /** The message of a refusal, which must have changed nothing. */
   async function refusal(path: string, file: string) {
     const before = await admin.cursor();
@@ -32,7 +41,7 @@ async function site(kind: string) {
     return body.message;
   }
   const packs = async () => (await admin.records()).all('packs');
-  return { ...opened, bolt, bins, post, refusal, packs };
+  return { ...opened, bolt, bins, post, streamed, refusal, packs };
 }
 
 describe.each(DATABASES)('importing, on %s', (kind) => {
@@ -199,25 +208,42 @@ describe.each(DATABASES)('importing, on %s', (kind) => {
   });
 
   it('spreads many packs over receipts, streams its progress, and still knows them the next time', async () => {
-    const { server, admin } = await site(kind);
+    const { streamed } = await site(kind);
     const file = `sku,bin,quantity,pack size,lot\n${rows(13, (n) => `0017,A-01,400,1,L${n}`)}`;
-    async function streamed(body: string) {
-      const headers = { authorization: `Bearer ${admin.token}`, accept: 'application/x-ndjson' };
-      const answer = await fetch(`${server.url}/import/stock`, { method: 'POST', headers, body });
-      return (await answer.text())
-        .trim()
-        .split('\n')
-        .map((line) => JSON.parse(line));
-    }
-    const lines = await streamed(file);
+    const lines = await streamed('stock', file);
     expect(lines.slice(0, -1).map(({ progress }) => progress.done)).toEqual([4, 8, 12, 13]);
     expect(lines.at(-1).report.receipts.map(({ packs }: { packs: number }) => packs)).toEqual([
       800, 800, 800, 800, 800, 800, 400,
     ]);
-    expect(await streamed(file)).toMatchObject([{ report: { added: 0, unchanged: 13 } }]);
-    expect(await streamed('sku,bin,quantity\n0017,Z,1')).toMatchObject([
+    expect(await streamed('stock', file)).toMatchObject([{ report: { added: 0, unchanged: 13 } }]);
+    expect(await streamed('stock', 'sku,bin,quantity\n0017,Z,1')).toMatchObject([
       { error: 'import_refused', faults: [{ row: 2, column: 'bin' }] },
     ]);
+  });
+
+  it('tells its progress while it reads a long file, and finds faults all through it', async () => {
+    const { post, streamed } = await site(kind);
+    const file = (name: (n: number) => string) => `sku,name\n${rows(6000, (n) => `P-${n},${name(n)}`)}`;
+    const lines = (
+      await streamed(
+        'products?dryRun=true',
+        file(() => 'Part'),
+      )
+    )
+      .slice(0, 5)
+      .map(({ progress }) => progress);
+    expect(lines.map(({ read, compared, done, total }) => [read, compared, done, total])).toEqual([
+      [0, 0, 0, 6000],
+      [5000, 0, 0, 6000],
+      [6000, 0, 0, 6000],
+      [6000, 5000, 0, 6000],
+      [6000, 6000, 1000, 6000],
+    ]);
+    const refused = await post(
+      'products',
+      file((n) => (n % 5500 === 1 ? '' : 'Part')),
+    );
+    expect(refused.body.faults).toMatchObject([{ row: 3 }, { row: 5503 }]);
   });
 
   it('takes the file under any Content-Type, with none, and as a form', async () => {

@@ -4,9 +4,9 @@ import { FIELDS, type Fields } from '@/lib/warehouse/fields';
 import type { Tables } from '@/lib/warehouse/records';
 import { refuse } from '@/lib/warehouse/refusal';
 import { barcode, code, line, optional, required, wholeNumber, word, yesOrNo } from './cells';
-import { mapRows } from './faults';
+import { mapRowsInSlices } from './faults';
 import { USUAL_UNIT } from './kinds';
-import { lookUp, Plan, type ImportSource, type Planner } from './plan';
+import { lookUp, Plan, type ImportSource, type Planner, type Stages } from './plan';
 
 type Listed = 'products' | 'bins';
 
@@ -30,13 +30,18 @@ function columnOf(field: string): string {
   return field === 'packSize' ? 'pack size' : field;
 }
 
-async function planEntries<T extends Listed>(table: T, entries: Entry<T>[], source: ImportSource): Promise<Plan> {
+async function planEntries<T extends Listed>(
+  table: T,
+  entries: Entry<T>[],
+  source: ImportSource,
+  stages: Stages,
+): Promise<Plan> {
   const keys = entries.map(({ key }) => key);
   const known = await lookUp(source, table === 'products' ? 'productBySku' : 'binByCode', keys);
   const seen = new Map<string, Entry<T>>();
   const plan = new Plan();
 
-  mapRows(entries, (entry) => {
+  await mapRowsInSlices(entries, stages.compared, (entry) => {
     const { row, code, key, given, usual } = entry;
     const earlier = seen.get(key);
     if (earlier) {
@@ -67,9 +72,9 @@ async function planEntries<T extends Listed>(table: T, entries: Entry<T>[], sour
   return plan;
 }
 
-export const planProducts: Planner = async (rows, source) => {
+export const planProducts: Planner = async (rows, source, stages) => {
   const field = FIELDS.products.shape;
-  const entries = mapRows(rows, (row): Entry<'products'> => {
+  const entries = await mapRowsInSlices(rows, stages.read, (row): Entry<'products'> => {
     const sku = required(row, 'sku', code, field.sku);
     const name = required(row, 'name', line, field.name);
     const given = {
@@ -81,7 +86,7 @@ export const planProducts: Planner = async (rows, source) => {
     const usual = { sku, name, barcode: null, cartonBarcode: null, unit: USUAL_UNIT, packSize: null, active: true };
     return { row: row.row, code: sku, key: codeKey(sku), given, usual };
   });
-  const plan = await planEntries('products', entries, source);
+  const plan = await planEntries('products', entries, source, stages);
   for (const { row, given } of entries) {
     if (/^\d{11}$/.test(given.barcode ?? ''))
       plan.warn(`Row ${row}: the barcode ${given.barcode} has 11 digits. A spreadsheet may have dropped a leading 0.`);
@@ -89,9 +94,9 @@ export const planProducts: Planner = async (rows, source) => {
   return plan;
 };
 
-export const planBins: Planner = (rows, source) => {
+export const planBins: Planner = async (rows, source, stages) => {
   const field = FIELDS.bins.shape;
-  const entries = mapRows(rows, (row): Entry<'bins'> => {
+  const entries = await mapRowsInSlices(rows, stages.read, (row): Entry<'bins'> => {
     const binCode = required(row, 'code', code, field.code);
     const given = {
       barcode: optional(row, 'barcode', barcode, field.barcode),
@@ -102,5 +107,5 @@ export const planBins: Planner = (rows, source) => {
     const usual = { code: binCode, barcode: binCode, zone: '', kind: 'storage', active: true } as const;
     return { row: row.row, code: binCode, key: barcodeKey(binCode), given, usual };
   });
-  return planEntries('bins', entries, source);
+  return planEntries('bins', entries, source, stages);
 };

@@ -3,6 +3,7 @@ import { placeOf, type Fault } from './report';
 
 /** Enough to show what is wrong with a file. Looking further would only delay the answer. */
 export const MOST_FAULTS = 20;
+const ROWS_A_SLICE = 5000;
 
 export class ImportRefused extends Error {
   constructor(readonly faults: [Fault, ...Fault[]]) {
@@ -31,10 +32,12 @@ export function refuseAll([first, ...others]: Fault[]): void {
   if (first) throw new ImportRefused([first, ...others.slice(0, MOST_FAULTS - 1)]);
 }
 
-/** Maps rows, and refuses the file with the first fault of each row at which `work` refuses. */
-export function mapRows<Item extends { row: number }, T>(items: readonly Item[], work: (item: Item) => T): T[] {
-  const results: T[] = [];
-  const faults: Fault[] = [];
+function mapInto<Item extends { row: number }, T>(
+  results: T[],
+  faults: Fault[],
+  items: readonly Item[],
+  work: (item: Item) => T,
+): void {
   for (const item of items) {
     try {
       results.push(work(item));
@@ -42,8 +45,29 @@ export function mapRows<Item extends { row: number }, T>(items: readonly Item[],
       if (!(error instanceof Refused)) throw error;
       const option = error instanceof Unsettled ? error.option : undefined;
       faults.push({ row: item.row, column: error.refusal.field ?? null, cause: error.message, option });
-      if (faults.length === MOST_FAULTS) break;
+      if (faults.length === MOST_FAULTS) refuseAll(faults);
     }
+  }
+}
+
+/** Maps rows, and refuses the file with the first fault of each row at which `work` refuses. */
+export function mapRows<Item extends { row: number }, T>(items: readonly Item[], work: (item: Item) => T): T[] {
+  const [results, faults]: [T[], Fault[]] = [[], []];
+  mapInto(results, faults, items, work);
+  refuseAll(faults);
+  return results;
+}
+
+/** As `mapRows`, for slow work. `report` is told what share of the items is behind it. */
+export async function mapRowsInSlices<Item extends { row: number }, T>(
+  items: readonly Item[],
+  report: (share: number) => Promise<void>,
+  work: (item: Item) => T,
+): Promise<T[]> {
+  const [results, faults]: [T[], Fault[]] = [[], []];
+  for (let start = 0; start < items.length; start += ROWS_A_SLICE) {
+    if (items.length > ROWS_A_SLICE) await report(start / items.length);
+    mapInto(results, faults, items.slice(start, start + ROWS_A_SLICE), work);
   }
   refuseAll(faults);
   return results;

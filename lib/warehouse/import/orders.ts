@@ -7,8 +7,8 @@ import { requireLineCount } from '@/lib/warehouse/rules/order-parts';
 import { requireActiveProduct } from '@/lib/warehouse/rules/products';
 import { counted, figure } from '@/lib/warehouse/wording';
 import { code, line, optional, paragraph, required, wholeNumber } from './cells';
-import { mapRows, quoted } from './faults';
-import { atColumn, groupBy, lookUp, Plan, productFinder, type ImportSource, type Planner } from './plan';
+import { mapRows, mapRowsInSlices, quoted } from './faults';
+import { atColumn, groupBy, lookUp, Plan, productFinder, type ImportSource, type Planner, type Stages } from './plan';
 import type { SheetRow } from './sheet';
 
 /** The cells that belong to the order and not to a line. Any one of its rows may give them. */
@@ -60,8 +60,8 @@ function addToHeading(heading: Heading, cells: Heading, number: string): void {
   }
 }
 
-async function planOrders(kind: OrderKind, rows: SheetRow[], source: ImportSource): Promise<Plan> {
-  const read = mapRows(rows, (row) => ({
+async function planOrders(kind: OrderKind, rows: SheetRow[], source: ImportSource, stages: Stages): Promise<Plan> {
+  const read = await mapRowsInSlices(rows, stages.read, (row) => ({
     row: row.row,
     number: required(row, 'number', code, FIELDS.salesOrders.shape.number),
     cells: kind.readHeading(row),
@@ -91,8 +91,8 @@ async function planOrders(kind: OrderKind, rows: SheetRow[], source: ImportSourc
   });
 
   const plan = new Plan();
-  const orders = Array.from(groupBy(allLines, ({ key }) => key).values(), (lines) => ({ ...lines[0], lines }));
-  mapRows(orders, ({ row, key, number, heading, lines }) => {
+  const orders = Array.from(groupBy(allLines, ({ key }) => key).values(), (lines) => ({ lines, ...lines[0] }));
+  await mapRowsInSlices(orders, stages.compared, ({ row, key, number, heading, lines }) => {
     const party = heading[kind.party] ?? refuse('invalid', `No row of ${number} names its ${kind.party}.`, kind.party);
     atColumn('number', () => requireLineCount(lines.length));
     const order = known.get(key)?.[0];
@@ -117,5 +117,5 @@ async function planOrders(kind: OrderKind, rows: SheetRow[], source: ImportSourc
   return plan;
 }
 
-export const planPurchaseOrders: Planner = (rows, source) => planOrders(PURCHASES, rows, source);
-export const planSalesOrders: Planner = (rows, source) => planOrders(SALES, rows, source);
+export const planPurchaseOrders: Planner = (rows, source, stages) => planOrders(PURCHASES, rows, source, stages);
+export const planSalesOrders: Planner = (rows, source, stages) => planOrders(SALES, rows, source, stages);

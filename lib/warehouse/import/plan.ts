@@ -49,7 +49,10 @@ export class Plan {
   }
 }
 
-export type Planner = (rows: SheetRow[], source: ImportSource, options: ImportOptions) => Promise<Plan>;
+/** Each is told what share of the rows has passed that stage. */
+export type Stages = Record<'read' | 'compared', (share: number) => Promise<void>>;
+
+export type Planner = (rows: SheetRow[], source: ImportSource, stages: Stages, options: ImportOptions) => Promise<Plan>;
 
 export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, [T, ...T[]]> {
   const groups = new Map<string, [T, ...T[]]>();

@@ -49,7 +49,10 @@ export interface ImportRefusal {
   faults?: Fault[];
 }
 
+/** Of the file's `total` rows, so many were `read`, then `compared` with the warehouse, and then `done`. */
 export interface Progress {
+  read: number;
+  compared: number;
   done: number;
   total: number;
 }

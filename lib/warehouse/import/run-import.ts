@@ -6,7 +6,7 @@ import { planBins, planProducts } from './catalogue';
 import { MOST_FAULTS, quoted, refuseAll } from './faults';
 import { COLUMNS, type ImportKind } from './kinds';
 import { planPurchaseOrders, planSalesOrders } from './orders';
-import type { ImportSource, Planner, Step } from './plan';
+import type { ImportSource, Planner, Stages, Step } from './plan';
 import type { Fault, ImportOptions, ImportReport, Progress } from './report';
 import type { Sheet } from './sheet';
 import { planStock } from './stock';
@@ -30,6 +30,14 @@ export interface ImportTarget extends ImportSource {
 /** Entries are made and stored about this many at a time, so that a large file's are never all in memory. */
 const BATCH_ENTRIES = 1000;
 
+function stagesOf(total: number, target: ImportTarget): Stages {
+  const nothingYet = { compared: 0, done: 0, total };
+  return {
+    read: (share) => target.progressed({ read: Math.round(share * total), ...nothingYet }),
+    compared: (share) => target.progressed({ read: total, ...nothingYet, compared: Math.round(share * total) }),
+  };
+}
+
 async function runSteps(kind: ImportKind, steps: Step[], target: ImportTarget): Promise<void> {
   const total = steps.reduce((sum, { rows }) => sum + rows, 0);
   const nothing = new MemoryRecords();
@@ -52,7 +60,7 @@ async function runSteps(kind: ImportKind, steps: Step[], target: ImportTarget): 
     }
     if (faults.length >= MOST_FAULTS) break;
     [entries, starts] = [[], []];
-    await target.progressed({ done, total });
+    await target.progressed({ read: total, compared: total, done, total });
   }
   refuseAll(faults);
 }
@@ -64,7 +72,7 @@ export async function runImport(
   target: ImportTarget,
   options: ImportOptions,
 ): Promise<ImportReport> {
-  const plan = await PLANNERS[kind](sheet.rows, target, options);
+  const plan = await PLANNERS[kind](sheet.rows, target, stagesOf(sheet.rows.length, target), options);
   await runSteps(kind, plan.steps, target);
   const ignored = sheet.ignoredColumns.slice(0, 30).map(quoted).join(', ');
   return {

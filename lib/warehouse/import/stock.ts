@@ -12,8 +12,17 @@ import { requireStorageBin } from '@/lib/warehouse/rules/storing';
 import { figure } from '@/lib/warehouse/wording';
 import { code, optional, required, wholeNumber } from './cells';
 import { readDay } from './dates';
-import { mapRows, quoted, refuseFile, Unsettled } from './faults';
-import { atColumn, lookUp, Plan, productFinder, type BookedStock, type ImportSource, type Planner } from './plan';
+import { mapRows, mapRowsInSlices, quoted, refuseFile, Unsettled } from './faults';
+import {
+  atColumn,
+  lookUp,
+  Plan,
+  productFinder,
+  type BookedStock,
+  type ImportSource,
+  type Planner,
+  type Stages,
+} from './plan';
 import type { DateOrder } from './report';
 import type { SheetRow } from './sheet';
 
@@ -29,8 +38,13 @@ interface StockRow extends BookedStock {
 const MOST_PACKS = LIMITS.importRows;
 const countedUnits = quantity('Quantity', 0);
 
-async function readStock(rows: SheetRow[], source: ImportSource, dates?: DateOrder): Promise<StockRow[]> {
-  const read = mapRows(rows, (row) => ({
+async function readStock(
+  rows: SheetRow[],
+  source: ImportSource,
+  stages: Stages,
+  dates?: DateOrder,
+): Promise<StockRow[]> {
+  const read = await mapRowsInSlices(rows, stages.read, (row) => ({
     row: row.row,
     sku: required(row, 'sku', code, FIELDS.products.shape.sku),
     binCode: required(row, 'bin', code, FIELDS.bins.shape.barcode),
@@ -114,13 +128,13 @@ function addReceipts(plan: Plan, stock: StockRow[]): void {
   }
 }
 
-export const planStock: Planner = async (rows, source, { dates, again }) => {
-  const stock = await readStock(rows, source, dates);
+export const planStock: Planner = async (rows, source, stages, { dates, again }) => {
+  const stock = await readStock(rows, source, stages, dates);
   const isRepeat = again ? () => false : await repeatFinder(stock, source);
   const plan = new Plan();
   const fresh: StockRow[] = [];
 
-  mapRows(stock, (each) => {
+  await mapRowsInSlices(stock, stages.compared, (each) => {
     const { row, product, bin, qty, lot, expiry } = each;
     const place = `${figure(qty)} ${product.unit} in ${bin.code}`;
     if (qty === 0) return plan.note(row, 'unchanged', product.sku, [place, 'Nothing to add']);
