@@ -98,6 +98,7 @@ export class Puller {
     const answered =
       staged.answered.size > 0 ? store.ownActions().findLast(({ id }) => staged.answered.has(id)) : undefined;
     this.staged = null;
+    this.limit = undefined;
     store.take({
       changes: staged.changes,
       cursor: page.cursor,
@@ -141,17 +142,24 @@ export class Puller {
     wait: number,
     onHeaders: Call['onHeaders'],
   ): Promise<PullPage | null> {
-    const query = { since, wait, deviceId: this.store.profile.deviceId, limit: this.limit };
-    const onStart = (abandon: () => void): void => void (this.abandonWait = wait > 0 ? abandon : null);
+    const { limit } = this;
+    const query = { since, wait, deviceId: this.store.profile.deviceId, limit };
+    let isGivenUp = false;
+    const onStart = (abandon: () => void): void => {
+      if (wait === 0) return;
+      this.abandonWait = () => {
+        isGivenUp = true;
+        abandon();
+      };
+    };
     try {
       const page = await this.link.json<PullPage | null>('GET', '/sync/pull', { query, onStart, onHeaders });
       if (typeof page?.cursor !== 'string') throw foreignAnswer();
-      if (!page.more) this.limit = undefined;
       return page;
     } catch (error) {
-      if (wait > 0 && !this.abandonWait) return null;
+      if (isGivenUp) return null;
       if (wait === 0 && error instanceof ServerError && error.code === 'timed_out') {
-        this.limit = Math.max(Math.floor((this.limit ?? FIRST_SMALLER_PAGE * 2) / 2), SMALLEST_PAGE);
+        this.limit = Math.max(Math.floor((limit ?? FIRST_SMALLER_PAGE * 2) / 2), SMALLEST_PAGE);
       }
       throw error;
     }
