@@ -4,7 +4,11 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const ICON_BARREL = { name: 'lucide-react-native', allowTypeImports: true, message: 'Import icons one by one.' };
+const BARRELS = ['lucide-react-native', 'date-fns'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import its parts one by one, or all of them are bundled.',
+}));
 const REACT_AND_PLATFORM = '^(react|expo|@expo|@react-native|zustand|@tanstack|node:)';
 
 /** Imports run one way. `allowed` names the project's folders that `folder` may import. */
@@ -15,7 +19,7 @@ function layer(folder, allowed, { pure = false } = {}) {
     { regex: '^\\.\\./', message: 'Reach other folders through "@/", so that the layers can be checked.' },
     ...(pure ? [{ regex: REACT_AND_PLATFORM, message: `${folder} is handed what it needs of the platform.` }] : []),
   ];
-  return { files: [`${folder}/**`], rules: { 'no-restricted-imports': ['error', { paths: [ICON_BARREL], patterns }] } };
+  return { files: [`${folder}/**`], rules: { 'no-restricted-imports': ['error', { paths: BARRELS, patterns }] } };
 }
 
 const NOT_ON_HERMES = [

@@ -2,18 +2,19 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/button';
 import { cancelQuestion } from '@/components/confirm';
 import { MessageHost } from '@/components/message-host';
 import { Notice } from '@/components/notice';
+import { AppRoot } from '@/components/shell/app-root';
 import { Cover } from '@/components/shell/cover';
 import { Gate } from '@/components/shell/gate';
 import { RejectionWatch } from '@/components/shell/rejection-watch';
 import { clearToast, messageOf } from '@/components/toast';
+import { startApp } from '@/lib/live/running-device';
 import { queryClient } from '@/lib/live/server-calls';
-import { startApp, useSession } from '@/lib/live/session';
+import { useSession } from '@/lib/live/session';
 import { colors } from '@/lib/theme';
 
 export default function RootLayout(): ReactNode {
@@ -34,7 +35,7 @@ export default function RootLayout(): ReactNode {
   );
 
   return (
-    <GestureHandlerRootView>
+    <AppRoot>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="dark" />
         <Stack
@@ -48,7 +49,7 @@ export default function RootLayout(): ReactNode {
         {phase === 'ready' && userId && <RejectionWatch userId={userId} />}
         <MessageHost />
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </AppRoot>
   );
 }
 

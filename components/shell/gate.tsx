@@ -6,7 +6,8 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { EmptyState, LoadingState } from '@/components/states';
-import { startApp, useSession } from '@/lib/live/session';
+import { startApp } from '@/lib/live/running-device';
+import { useSession } from '@/lib/live/session';
 import { syncNow, useSyncStatus } from '@/lib/live/sync-status';
 import { figure } from '@/lib/warehouse/wording';
 

@@ -100,8 +100,11 @@ function stop(session: Session): void {
   useLive.setState({ ...AT_REST, session });
 }
 
-/** Resolves when the app is open or has failed to open. It opens once, and again after a failure. */
-export function startDevice(overrides: Partial<Platform> = {}): Promise<void> {
+/**
+ * Resolves when the app is open or has failed to open. It opens once, and again after a failure.
+ * Tests hand in their own parts of the platform.
+ */
+export function startApp(overrides: Partial<Platform> = {}): Promise<void> {
   const open = async (): Promise<void> => {
     useLive.setState({ session: OPENING });
     let takenOver = false;
@@ -132,7 +135,7 @@ export function startDevice(overrides: Partial<Platform> = {}): Promise<void> {
 }
 
 /** Leaves the device as killing the app would. */
-export function stopDevice(): void {
+export function stopApp(): void {
   stop(OPENING);
   queryClient.clear();
 }

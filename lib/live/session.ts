@@ -1,19 +1,12 @@
 import type { CodeSent } from '@/lib/sync/device';
-import type { Platform } from '@/lib/sync/platform';
 import { strandedQueues, type StrandedQueue } from '@/lib/sync/status';
 import type { User } from '@/lib/warehouse/records';
 import type { Outcome } from '@/lib/warehouse/refusal';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { runningDevice, startDevice, useLive, type Session } from './running-device';
+import { runningDevice, useLive, type Session } from './running-device';
 
-export { stopDevice as stopApp, type Session } from './running-device';
 export type { StrandedQueue };
-
-/** Call it again to retry after the phase 'failed'. Tests hand in their own parts of the platform. */
-export function startApp(overrides?: Partial<Platform>): Promise<void> {
-  return startDevice(overrides);
-}
 
 export function useSession(): Session {
   return useLive(useShallow((state) => state.session));

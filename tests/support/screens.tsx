@@ -2,7 +2,8 @@ import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
-import { signIn, startApp, stopApp } from '@/lib/live/session';
+import { startApp, stopApp } from '@/lib/live/running-device';
+import { signIn } from '@/lib/live/session';
 
 import { phoneParts } from './screens-parts';
 import { standInPlatform } from './stand-in-platform';

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { isOnHand, LISTED, type Holdings } from '@/lib/warehouse/indexes';
 import { salesOrderOf } from '@/lib/warehouse/lookups';
 import type { Pack } from '@/lib/warehouse/records';
