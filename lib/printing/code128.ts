@@ -3,6 +3,8 @@ import { MM_PER_INCH, type BarsShape } from './page';
 
 /** Clear space that a scanner needs on each side, in modules. */
 export const QUIET_ZONE = 10;
+/** The longest Code 128 of a pack barcode or note number: two letters and ten characters. */
+export const SERIAL_MODULES = 167;
 /** Narrower bars fail on a 203 dpi printer. In millimetres, as are the next two. */
 const NARROWEST_MODULE = 0.25;
 const WIDEST_MODULE = 0.51;

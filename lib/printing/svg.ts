@@ -1,5 +1,15 @@
 import { inOwnDirection, isWesternText, SVG_FACES } from './fonts';
-import { ALIGN_SHARE, barAreas, BLACK, MM_PER_POINT, textArea, type Area, type Shape, type TextShape } from './page';
+import {
+  ALIGN_SHARE,
+  barAreas,
+  BLACK,
+  MM_PER_POINT,
+  textArea,
+  type Area,
+  type BarsShape,
+  type Shape,
+  type TextShape,
+} from './page';
 
 /** SVG units are tenths of a millimetre, because text engines round, or enlarge, type of only a few units. */
 const UNITS_PER_MM = 10;
@@ -66,6 +76,14 @@ export function svgNodes(shape: Shape): SvgNode[] {
         { tag: 'image', attributes: { ...inUnits(shape), href: shape.dataUri, preserveAspectRatio: 'xMinYMid meet' } },
       ];
   }
+}
+
+/** All of a barcode's bars as one outline, which is good enough for a screen. */
+export function barsPath(shape: BarsShape): string {
+  return barAreas(shape)
+    .map(inUnits)
+    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
+    .join('');
 }
 
 export function viewBox(width: number, height: number): string {

@@ -45,6 +45,7 @@ export function oneLine(text: string): string {
 
 /** How much of a text fits in a width, in UTF-16 units: whole letters, and at least one. */
 function fittingLength(text: string, font: Font, width: number): number {
+  if (measureText(text, font) <= width + ROUNDING) return text.length;
   let length = 0;
   let used = 0;
   for (const character of text) {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { countModules, encodeCode128 } from '@/lib/printing/code128';
+import { countModules, encodeCode128, SERIAL_MODULES } from '@/lib/printing/code128';
 import { measureText } from '@/lib/printing/fonts';
 import { countPages, fitsOn, layOutLabel, layOutLabels } from '@/lib/printing/labels/lay-out';
-import { customSize, mediaOf, PACK_CODE_MODULES } from '@/lib/printing/labels/settings';
+import { customSize, mediaOf } from '@/lib/printing/labels/settings';
 import { printableArea, STOCK_IDS, STOCKS } from '@/lib/printing/labels/stocks';
 import { MM_PER_POINT, type Page } from '@/lib/printing/page';
 import { BOLTS, randomPackLabels, settingsFor, SHELF } from '@/tests/support/labels';
@@ -168,7 +168,7 @@ test('a custom size too small for a sound barcode is refused with the reason', (
 
 test('no pack code is wider than the labels allow for', () => {
   const widths = randomPackLabels(2000).map(({ barcode }) => countModules(encodeCode128(barcode)));
-  expect(Math.max(...widths)).toBe(PACK_CODE_MODULES);
+  expect(Math.max(...widths)).toBe(SERIAL_MODULES);
 });
 
 test('on the smallest label the extras give way whole, and the order number stays', () => {

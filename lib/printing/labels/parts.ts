@@ -1,8 +1,7 @@
-import { chooseModule, countModules, encodeCode128, placeBars } from '@/lib/printing/code128';
+import { chooseModule, countModules, encodeCode128, placeBars, SERIAL_MODULES } from '@/lib/printing/code128';
 import { measureText } from '@/lib/printing/fonts';
 import type { Area, BarsShape, Face, Font, LineShape } from '@/lib/printing/page';
 import { lineHeight, oneLine, SMALLEST_TYPE, sizeToFit, wrapText, type Block } from '@/lib/printing/text';
-import { PACK_CODE_MODULES } from './settings';
 
 export function font(face: Face, size: number): Font {
   return { face, size: Math.max(size, SMALLEST_TYPE) };
@@ -15,7 +14,7 @@ export function rule(x1: number, y1: number, x2: number, y2: number, thickness: 
 /** Every pack on a stock gets the same bar width, the widest that the longest pack code allows. */
 export function packBars(barcode: string, { x, y, width, height }: Area, dpi: number): BarsShape {
   const runs = encodeCode128(barcode);
-  const module = chooseModule(Math.max(countModules(runs), PACK_CODE_MODULES), width, dpi);
+  const module = chooseModule(Math.max(countModules(runs), SERIAL_MODULES), width, dpi);
   if (!module) throw new Error('This label is too narrow for a barcode that scans.');
   return placeBars(runs, { centre: x + width / 2, y, height, module, dpi });
 }

@@ -1,22 +1,19 @@
 import { z } from 'zod';
-import { narrowestBarcode } from '@/lib/printing/code128';
+import { narrowestBarcode, SERIAL_MODULES } from '@/lib/printing/code128';
 import type { PageSize } from '@/lib/printing/page';
 import { STOCK_IDS, STOCKS, type Media, type Stock } from './stocks';
 
 export const THERMAL_DPIS = [203, 300] as const;
 export type ThermalDpi = (typeof THERMAL_DPIS)[number];
 
-/** The longest Code 128 of "PK" and ten characters. */
-export const PACK_CODE_MODULES = 167;
 export const LARGEST_OFFSET = 5;
 
 const LOWEST_LABEL = 25;
 const LARGEST_LABEL = 300;
 const TIGHTEST_MARGIN = 1.5;
 const NARROWEST_LABEL =
-  Math.ceil(
-    2 * (Math.max(...THERMAL_DPIS.map((dpi) => narrowestBarcode(PACK_CODE_MODULES, dpi))) + 2 * TIGHTEST_MARGIN),
-  ) / 2;
+  Math.ceil(2 * (Math.max(...THERMAL_DPIS.map((dpi) => narrowestBarcode(SERIAL_MODULES, dpi))) + 2 * TIGHTEST_MARGIN)) /
+  2;
 
 function length(side: string): z.ZodNumber {
   return z

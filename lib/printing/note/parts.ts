@@ -1,4 +1,4 @@
-import { countModules, encodeCode128, placeBars, QUIET_ZONE } from '@/lib/printing/code128';
+import { countModules, encodeCode128, placeBars, QUIET_ZONE, SERIAL_MODULES } from '@/lib/printing/code128';
 import { MM_PER_INCH, moveShape, WHITE, type Area, type Font, type LineShape, type Shape } from '@/lib/printing/page';
 import {
   blockHeight,
@@ -93,10 +93,9 @@ export function pill(text: string, font: Font, area: Area): Shape[] {
 const DPI = 600;
 /** Three dots of a 203 dpi scan or fax, and nine of an office printer. */
 const MODULE = (9 * MM_PER_INCH) / DPI;
-const LONGEST_NUMBER = 167;
 
 /** The room that any note's barcode needs, with the quiet zone at its left. At its right is the page's margin. */
-export const BARCODE_WIDTH = (LONGEST_NUMBER + QUIET_ZONE) * MODULE;
+export const BARCODE_WIDTH = (SERIAL_MODULES + QUIET_ZONE) * MODULE;
 
 /** The note's number as bars that end at `right`, and in words beneath them. */
 export function noteBarcode(number: string, right: number, height: number, font: Font, name?: string): Band {
