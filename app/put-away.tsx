@@ -1,5 +1,5 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { PackInHand, WaitingPack } from '@/components/floor/put-away-packs';
 import { ListScreen } from '@/components/list-screen';
@@ -21,9 +21,11 @@ const NOTHING_WAITS = {
 };
 
 export default function PutAwayScreen(): ReactNode {
+  'use memo';
   const [inHand, setInHand] = useState<Pack | null>(null);
   const waiting = useRecords(packsToPutAway, []);
-  const others = inHand ? waiting.filter(({ id }) => id !== inHand.id) : waiting;
+  // A scan's verdict does not wait for the rows.
+  const others = useDeferredValue(inHand ? waiting.filter(({ id }) => id !== inHand.id) : waiting);
 
   async function onScan(code: string): Promise<Verdict> {
     const read = attempt(() => readPutAwayScan(currentRecords(), code, inHand));
@@ -42,8 +44,9 @@ export default function PutAwayScreen(): ReactNode {
     if (outcome.ok || outcome.refusal.code === 'pack_already_used') setInHand(null);
     if (!outcome.ok) return outcome;
     const goods = goodsOf(currentRecords(), pack);
-    if (order) return { ok: true, message: `${goods} taken off ${order.number} and put back in ${bin.code}.` };
-    return { ok: true, message: `${goods} ${pack.status === 'stored' ? 'moved to' : 'stored in'} ${bin.code}.` };
+    // The bin starts a new line, or its code would break at a hyphen.
+    if (order) return { ok: true, message: `${goods} taken off ${order.number} and\nput back in ${bin.code}.` };
+    return { ok: true, message: `${goods}\n${pack.status === 'stored' ? 'moved to' : 'stored in'} ${bin.code}.` };
   }
 
   return (
@@ -51,6 +54,7 @@ export default function PutAwayScreen(): ReactNode {
       title="Put-away"
       sync
       keepAwake
+      rowsInSight={4}
       items={others}
       keyOf={(pack) => pack.id}
       renderItem={(pack) => <WaitingPack pack={pack} />}

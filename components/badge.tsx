@@ -1,22 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radii, space, tones } from '@/lib/theme';
+import { radii, space, toned, tones } from '@/lib/theme';
 import type { Tone } from '@/lib/warehouse/statuses';
 
+import { Box } from './plain';
 import { Text } from './text';
 
 export type BadgeProps = { label: string; tone?: Tone; icon?: LucideIcon };
 
 export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <Box style={[styles.badge, toned[tone].tint]}>
       {Icon && <Icon size={14} color={tones[tone].ink} strokeWidth={2.5} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -29,6 +29,7 @@ export type ButtonProps = {
 };
 
 export function Button(props: ButtonProps): ReactNode {
+  'use memo';
   const { label, kind = 'main', icon: Icon, compact, disabled } = props;
   const { press, running } = useSinglePress(props.onPress);
   const busy = running || props.busy === true;
@@ -67,6 +68,7 @@ type IconButtonProps = {
 };
 
 export function IconButton({ label, icon: Icon, onPress, color, fill, disabled }: IconButtonProps): ReactNode {
+  'use memo';
   const { press, running } = useSinglePress(onPress);
   return (
     <Pressable

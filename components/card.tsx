@@ -2,13 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { colors, pressedLook, radii, shadows, space, tones } from '@/lib/theme';
+import { colors, pressedLook, radii, shadows, space, toned, tones } from '@/lib/theme';
 import type { Tone } from '@/lib/warehouse/statuses';
 import { figure } from '@/lib/warehouse/wording';
 
 import { Badge, type BadgeProps } from './badge';
+import { Box } from './plain';
 import { Text } from './text';
 
 type Props = {
@@ -34,65 +35,66 @@ type Props = {
 };
 
 export function Card(props: Props): ReactNode {
+  'use memo';
   const { code, title, detail, location, figure: amount, onPress, children, actions, corner } = props;
   const badges = [props.badge ?? []].flat();
-  const tone = tones[props.tone ?? badges[0]?.tone ?? 'info'];
+  const tone = props.tone ?? badges[0]?.tone ?? 'info';
   const Icon = props.icon ?? (onPress && !corner ? ChevronRight : undefined);
   const face = (
     <>
-      <View style={[styles.row, Boolean(corner) && styles.besideCorner]}>
-        <View style={styles.words}>
+      <Box style={[styles.row, Boolean(corner) && styles.besideCorner]}>
+        <Box style={styles.words}>
           {code ? <Text variant="code">{code}</Text> : null}
           {title ? <Text variant="title">{title}</Text> : null}
           {detail ? <Text variant="small">{detail}</Text> : null}
           {location ? (
-            <View style={styles.location}>
+            <Box style={styles.location}>
               <MapPin size={16} color={colors.navy} />
               <Text variant="code" style={styles.words}>
                 {location}
               </Text>
-            </View>
+            </Box>
           ) : null}
           {badges.length > 0 && (
-            <View style={styles.badges}>
+            <Box style={styles.badges}>
               {badges.map((badge) => (
                 <Badge key={badge.label} {...badge} />
               ))}
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
         {amount && (
-          <View style={styles.figure}>
+          <Box style={styles.figure}>
             <Text variant="quantity">{typeof amount.value === 'number' ? figure(amount.value) : amount.value}</Text>
             {amount.caption ? <Text variant="small">{amount.caption}</Text> : null}
-          </View>
+          </Box>
         )}
-        {Icon && <Icon size={24} color={props.icon ? tone.ink : colors.navy} />}
-      </View>
+        {Icon && <Icon size={24} color={props.icon ? tones[tone].ink : colors.navy} />}
+      </Box>
       {children}
     </>
   );
   return (
-    <View style={[styles.surface, styles.card]} testID={props.testID}>
-      <View style={[styles.stripe, { backgroundColor: tone.stripe }]} />
-      <View style={styles.body}>
+    <Box style={[styles.surface, styles.card]} testID={props.testID}>
+      <Box style={[styles.stripe, toned[tone].stripe]} />
+      <Box style={styles.body}>
         {onPress ? (
           <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.face, pressed && pressedLook]}>
             {face}
           </Pressable>
         ) : (
-          <View style={styles.face}>{face}</View>
+          <Box style={styles.face}>{face}</Box>
         )}
-        {corner ? <View style={styles.corner}>{corner}</View> : null}
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
-      </View>
-    </View>
+        {corner ? <Box style={styles.corner}>{corner}</Box> : null}
+        {actions ? <Box style={styles.actions}>{actions}</Box> : null}
+      </Box>
+    </Box>
   );
 }
 
 /** A plain white card for content of any shape. */
 export function Panel({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactNode {
-  return <View style={[styles.surface, styles.panel, style]}>{children}</View>;
+  return <Box style={[styles.surface, styles.panel, style]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({
@@ -106,7 +108,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', overflow: 'hidden' },
   panel: { padding: space.lg, gap: space.md },
   stripe: { width: 8 },
-  body: { flex: 1 },
+  body: { flex: 1, position: 'relative' },
   face: { padding: space.lg, gap: space.sm, outlineOffset: -4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   besideCorner: { paddingRight: 44 },

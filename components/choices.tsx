@@ -1,11 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, pressedLook, radii, sizes, space } from '@/lib/theme';
 
 import { FieldFrame, type FieldProps } from './field-frame';
 import { Text } from './text';
+import { pressedBy, Tick } from './tick';
 
 export type ChoiceProps<Value> = FieldProps & {
   options: readonly { value: Value; label: string }[];
@@ -14,16 +14,6 @@ export type ChoiceProps<Value> = FieldProps & {
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
 };
-
-/** The browser presses only buttons with the space bar, though people expect it of ticks and switches too. */
-function pressedBy(onPress: () => void): Pick<PressableProps, 'onPress'> {
-  function onKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onPress();
-  }
-  return { onPress, ...(Platform.OS === 'web' && { onKeyDown }) };
-}
 
 function Choices<Value>(props: ChoiceProps<Value> & { wrap: boolean }): ReactNode {
   const { label, options, value, onChange, hideLabel, wrap } = props;
@@ -106,9 +96,7 @@ export function SwitchRow(props: ToggleProps): ReactNode {
 export function CheckboxRow(props: ToggleProps): ReactNode {
   return (
     <ToggleRow {...props} role="checkbox">
-      <View style={[styles.tick, props.value && styles.chosen]}>
-        {props.value && <Check size={18} strokeWidth={3} color={colors.white} />}
-      </View>
+      <Tick ticked={props.value} />
     </ToggleRow>
   );
 }
@@ -147,13 +135,4 @@ const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.navy },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.white },
-  tick: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.badge,
-    borderWidth: 2,
-    borderColor: colors.outline,
-  },
 });

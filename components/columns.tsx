@@ -1,18 +1,20 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/lib/theme';
+
+import { Box } from './plain';
 
 /** Its children side by side in equal widths, or stacked where each would be narrower than `minWidth`. */
 export function Columns({ children, minWidth = 120 }: { children: ReactNode; minWidth?: number }): ReactNode {
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {Children.toArray(children).map((child, index) => (
-        <View key={isValidElement(child) ? child.key : index} style={[styles.cell, { flexBasis: minWidth }]}>
+        <Box key={isValidElement(child) ? child.key : index} style={[styles.cell, { flexBasis: minWidth }]}>
           {child}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, pressedLook, radii, sizes, space } from '@/lib/theme';
 import { figure } from '@/lib/warehouse/wording';
 
+import { Box } from './plain';
 import { Text } from './text';
 
 type Props = {
@@ -22,18 +23,18 @@ export function FactRow({ label, value, code, onPress }: Props): ReactNode {
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>
+      <Box style={styles.value}>
         {typeof shown === 'string' || typeof shown === 'number' ? (
           <Text variant={code || typeof shown === 'number' ? 'code' : 'strong'} style={styles.words}>
             {typeof shown === 'number' ? figure(shown) : shown}
           </Text>
         ) : (
-          <View>{shown}</View>
+          <Box>{shown}</Box>
         )}
-      </View>
+      </Box>
     </>
   );
-  if (!onPress) return <View style={styles.row}>{face}</View>;
+  if (!onPress) return <Box style={styles.row}>{face}</Box>;
   return (
     <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && pressedLook]}>
       {face}
@@ -44,7 +45,7 @@ export function FactRow({ label, value, code, onPress }: Props): ReactNode {
 
 /** Keeps a run of fact rows close together. */
 export function Facts({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.facts}>{children}</View>;
+  return <Box style={styles.facts}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

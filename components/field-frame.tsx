@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, pressedLook, radii, sizes, space } from '@/lib/theme';
 
+import { Box } from './plain';
 import { Text } from './text';
 
 export type FieldProps = { label: string; hint?: string; error?: string | null };
@@ -12,7 +13,7 @@ export type FieldProps = { label: string; hint?: string; error?: string | null }
 /** A navy label above a control, and its error or hint beneath. */
 export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Text variant="label" style={styles.inset}>
         {label}
       </Text>
@@ -29,7 +30,7 @@ export function FieldFrame({ label, hint, error, children }: FieldProps & { chil
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -38,7 +39,7 @@ type BoxProps = { focused?: boolean; invalid?: boolean; disabled?: boolean; chil
 export function FieldBox({ focused, invalid, disabled, children }: BoxProps): ReactNode {
   const edge = invalid ? colors.danger : focused ? colors.navy : colors.pink;
   return (
-    <View
+    <Box
       style={[
         styles.box,
         { borderColor: edge },
@@ -47,7 +48,7 @@ export function FieldBox({ focused, invalid, disabled, children }: BoxProps): Re
       ]}
     >
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -3,12 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, radii, shadows, sizes, space } from '@/lib/theme';
 import { figure } from '@/lib/warehouse/wording';
 
 import { IconButton } from './button';
+import { Box } from './plain';
 import { SyncBadge } from './sync-badge';
 import { Text } from './text';
 
@@ -40,11 +41,11 @@ export const Header = memo(function Header({
   const narrow = useWindowDimensions().width < 480;
   const crowded = narrow && title.length > (sync ? 9 : 14);
   return (
-    <View style={styles.pill}>
-      <View style={styles.side}>
+    <Box style={styles.pill}>
+      <Box style={styles.side}>
         {leading ??
           (back && <IconButton label="Back" icon={ChevronLeft} color={colors.white} onPress={() => goBack(back)} />)}
-      </View>
+      </Box>
       <Text
         variant="header"
         role="heading"
@@ -56,18 +57,18 @@ export const Header = memo(function Header({
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>
+      <Box style={[styles.side, styles.end]}>
         {sync && <SyncBadge />}
         {count !== undefined && (
-          <View style={styles.count}>
+          <Box style={styles.count}>
             <Text variant="code" maxFontSizeMultiplier={1.3} style={styles.countText}>
               {figure(count)}
             </Text>
-          </View>
+          </Box>
         )}
         {action && <IconButton icon={Plus} {...action} color={colors.white} fill={colors.onDarkTint} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -9,6 +9,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { radii, space, tones } from '@/lib/theme';
 import type { Tone } from '@/lib/warehouse/statuses';
 
+import { Box } from './plain';
 import { Text } from './text';
 
 const ICONS: Record<Tone, LucideIcon> = {
@@ -23,6 +24,7 @@ type Props = { tone?: Tone; title?: string; message?: string | null; icon?: Luci
 
 /** An icon and words, read out when they appear. Draws nothing without a title or message. */
 export function Notice({ tone = 'info', title, message, icon, children }: Props): ReactNode {
+  'use memo';
   const spoken = [title, message].filter(Boolean).join('. ');
   useEffect(() => {
     // iOS has no live regions.
@@ -33,7 +35,7 @@ export function Notice({ tone = 'info', title, message, icon, children }: Props)
   const Icon = icon ?? ICONS[tone];
   const { ink, tint, stripe } = tones[tone];
   return (
-    <View style={[styles.box, { backgroundColor: tint, borderColor: stripe }]}>
+    <Box style={[styles.box, { backgroundColor: tint, borderColor: stripe }]}>
       <View
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
@@ -41,15 +43,15 @@ export function Notice({ tone = 'info', title, message, icon, children }: Props)
         style={styles.row}
       >
         <Icon size={22} color={ink} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="strong" tone={tone}>
             {title || message}
           </Text>
           {title && message ? <Text tone={tone}>{message}</Text> : null}
-        </View>
+        </Box>
       </View>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type Context, createContext, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, type ViewStyle, VirtualizedList } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, type ViewStyle, VirtualizedList } from 'react-native';
 
 import { colors } from '@/lib/theme';
 
@@ -18,7 +18,12 @@ export function Overlay({ label, onClose, style, children }: Props): ReactNode {
   const depth = useContext(OverlayDepth);
   return (
     <OverlayWindow label={label} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
+      {/* A browser focuses the first thing that it can. Were that Close, a stray Enter would press it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        tabIndex={Platform.OS === 'web' ? -1 : undefined}
+        style={[styles.layer, style]}
+      >
         <OverlayDepth value={depth + 1}>
           <EnclosingList value={null}>{children}</EnclosingList>
         </OverlayDepth>
@@ -29,6 +34,6 @@ export function Overlay({ label, onClose, style, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1 },
+  layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: colors.scrim },
 });

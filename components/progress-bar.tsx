@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, tones } from '@/lib/theme';
+import { colors, radii, toned } from '@/lib/theme';
 import type { Tone } from '@/lib/warehouse/statuses';
+
+import { Box } from './plain';
 
 type Props = { label: string; value: number; max: number; tone?: Tone };
 
 export function ProgressBar({ label, value, max, tone }: Props): ReactNode {
   const share = max > 0 ? Math.min(1, Math.max(0, value / max)) : 0;
-  const fill = tones[tone ?? (share === 1 ? 'success' : 'info')].stripe;
+  const fill = toned[tone ?? (share === 1 ? 'success' : 'info')].stripe;
   return (
     <View
       accessible
@@ -19,7 +21,7 @@ export function ProgressBar({ label, value, max, tone }: Props): ReactNode {
       aria-valuenow={Math.floor(share * 100)}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: fill }]} />
+      <Box style={[styles.fill, fill, { width: `${share * 100}%` }]} />
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, type RefObject, useContext, useRef } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePageTitle } from '@/lib/device/page';
 import { colors, column, sizes, space } from '@/lib/theme';
 
 import { Header, type HeaderProps } from './header';
+import { Box } from './plain';
 
 /** True for the screens that the tab bar floats over. */
 export const UnderTabBar = createContext(false);
@@ -34,6 +35,7 @@ function useBottomClearance(): number {
 
 /** What a screen's scrolling part needs, be it a ScrollView or a list. */
 export function useScrollProps(hasFooter: boolean): ScrollView['props'] {
+  'use memo';
   const clearance = useBottomClearance();
   return {
     keyboardShouldPersistTaps: 'handled',
@@ -46,6 +48,7 @@ export function useScrollProps(hasFooter: boolean): ScrollView['props'] {
 
 /** The page, header and footer around content that does its own scrolling. */
 export function Frame(props: FrameProps & { children: ReactNode }): ReactNode {
+  'use memo';
   const { footer, keepAwake, background = colors.page, children, ...header } = props;
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
@@ -59,11 +62,11 @@ export function Frame(props: FrameProps & { children: ReactNode }): ReactNode {
       style={[styles.page, { backgroundColor: background }, Platform.OS === 'web' && !focused && styles.hidden]}
     >
       {keepAwake && focused && <KeepAwake />}
-      <View style={[styles.header, { paddingTop: top + space.md }]}>
+      <Box style={[styles.header, { paddingTop: top + space.md }]}>
         <Header back={isTab ? false : undefined} {...header} />
-      </View>
+      </Box>
       {children}
-      {footer ? <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View> : null}
+      {footer ? <Box style={[styles.footer, { paddingBottom: clearance }]}>{footer}</Box> : null}
     </KeyboardAvoidingView>
   );
 }

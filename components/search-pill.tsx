@@ -1,12 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radii, shadows, sizes, space } from '@/lib/theme';
 
 import { IconButton } from './button';
 import { Input } from './input';
+import { Box } from './plain';
 import { HandheldScans } from './scanner/handheld-scans';
 import { ScanButton } from './scanner/scan-button';
 import type { ScanHandler } from './scanner/use-scan-queue';
@@ -22,8 +23,9 @@ export type SearchPillProps = {
 };
 
 export function SearchPill({ label, value, onChange, onSubmit, onScan }: SearchPillProps): ReactNode {
+  'use memo';
   return (
-    <View style={styles.pill}>
+    <Box style={styles.pill}>
       <Search size={20} color={colors.placeholder} />
       <Input
         role="searchbox"
@@ -39,7 +41,7 @@ export function SearchPill({ label, value, onChange, onSubmit, onScan }: SearchP
       {value !== '' && <IconButton label="Clear search" icon={X} color={colors.muted} onPress={() => onChange('')} />}
       {onScan && <ScanButton label="Scan a barcode" onScan={onScan} />}
       <HandheldScans fallback onScan={onScan ?? onChange} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/lib/theme';
 
+import { Box } from './plain';
 import { Text } from './text';
 
 export function SectionHeading({ title, note }: { title: string; note?: string }): ReactNode {
+  'use memo';
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
       {note ? <Text variant="small">{note}</Text> : null}
-    </View>
+    </Box>
   );
 }
 

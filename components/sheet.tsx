@@ -8,6 +8,7 @@ import { colors, column, radii, space } from '@/lib/theme';
 import { IconButton } from './button';
 import { MessageHost } from './message-host';
 import { Overlay } from './overlay';
+import { Box } from './plain';
 import { Text } from './text';
 
 type Props = {
@@ -21,17 +22,18 @@ type Props = {
 };
 
 export function Sheet({ title, onClose, visible = true, footer, fill, children }: Props): ReactNode {
+  'use memo';
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose} style={styles.place}>
       <View style={[styles.sheet, fill && styles.fill, { marginTop: top + space.xl, paddingBottom: bottom }]}>
-        <View style={styles.bar}>
+        <Box style={styles.bar}>
           <Text variant="header" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <IconButton label="Close" icon={X} color={colors.white} onPress={onClose} />
-        </View>
+        </Box>
         {fill ? (
           children
         ) : (
@@ -39,7 +41,7 @@ export function Sheet({ title, onClose, visible = true, footer, fill, children }
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
       </View>
       <MessageHost />
     </Overlay>

@@ -8,13 +8,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '@/lib/theme';
 
 import { Button, type ButtonProps } from './button';
+import { Box } from './plain';
 import { Text } from './text';
 
 export type EmptyStateProps = { icon?: LucideIcon; title: string; message?: string; action?: ButtonProps };
 
 export function EmptyState({ icon: Icon = PackageOpen, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <Icon size={72} color={colors.red} strokeWidth={1.4} />
       <Text variant="heading" role="heading" aria-level={2} center>
         {title}
@@ -25,7 +26,7 @@ export function EmptyState({ icon: Icon = PackageOpen, title, message, action }:
         </Text>
       ) : null}
       {action && <Button kind="secondary" style={styles.action} {...action} />}
-    </View>
+    </Box>
   );
 }
 

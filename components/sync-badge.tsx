@@ -3,16 +3,18 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { syncNow, useSyncStatus } from '@/lib/live/sync-status';
-import { pressedLook, radii, sizes, space, tones } from '@/lib/theme';
+import { pressedLook, radii, sizes, space, toned, tones } from '@/lib/theme';
 
+import { Box } from './plain';
 import { Text } from './text';
 import { toast } from './toast';
 
 /** Synced, Offline or Pending n. A tap says what that means, and tries the server at once. */
 export function SyncBadge(): ReactNode {
+  'use memo';
   const { label, online, pending, problem } = useSyncStatus();
   const settled = online && pending === 0 && !problem;
   const tone = settled ? 'success' : 'warning';
@@ -32,12 +34,12 @@ export function SyncBadge(): ReactNode {
       onPress={explain}
       style={({ pressed }) => [styles.target, pressed && pressedLook]}
     >
-      <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      <Box style={[styles.badge, toned[tone].tint]}>
         <Icon size={14} strokeWidth={2.8} color={tones[tone].ink} />
         <Text variant="badge" tone={tone} maxFontSizeMultiplier={1.2}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Pressable>
   );
 }

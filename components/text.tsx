@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
-import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 
-import { tones, type } from '@/lib/theme';
+import { toned, type } from '@/lib/theme';
 import type { Tone } from '@/lib/warehouse/statuses';
+
+import { PlainText } from './plain';
 
 type Props = TextProps & { variant?: keyof typeof type; tone?: Tone; center?: boolean };
 
 export function Text({ variant = 'body', tone, center, style, ...rest }: Props): ReactNode {
-  return (
-    <PlainText
-      {...rest}
-      style={[styles[variant], tone && { color: tones[tone].ink }, center && styles.center, style]}
-    />
-  );
+  return <PlainText {...rest} style={[styles[variant], tone && toned[tone].ink, center && styles.center, style]} />;
 }
 
 // A browser turns these into classes once. A plain object would be worked through again for each text.

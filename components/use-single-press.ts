@@ -7,6 +7,7 @@ export const DOUBLE_TAP_MS = 350;
 
 /** Runs an async `action` once however often it is tapped, and shows its failure rather than losing it. */
 export function useSinglePress(action: () => unknown): { press: () => void; running: boolean } {
+  'use memo';
   const held = useRef(false);
   const [running, setRunning] = useState(false);
 

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/lib/warehouse/statuses';
 
@@ -36,6 +36,16 @@ export const tones: Record<Tone, { ink: string; tint: string; stripe: string }> 
   warning: { ink: colors.warning, tint: '#FEF3C7', stripe: '#D97706' },
   danger: { ink: colors.danger, tint: '#FEF2F2', stripe: colors.danger },
 };
+
+type ToneStyles = { ink: TextStyle; tint: ViewStyle; stripe: ViewStyle };
+
+/** The tones as ready styles, which a browser turns into classes once. */
+export const toned = Object.fromEntries(
+  Object.entries(tones).map(([tone, { ink, tint, stripe }]) => [
+    tone,
+    StyleSheet.create({ ink: { color: ink }, tint: { backgroundColor: tint }, stripe: { backgroundColor: stripe } }),
+  ]),
+) as Record<Tone, ToneStyles>;
 
 export const radii = { pill: 999, sheet: 30, frame: 44, card: 25, field: 20, chip: 15, badge: 8 } as const;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 28 } as const;

@@ -22,6 +22,27 @@
         display: flex;
         flex: 1;
       }
+      /* React Native's defaults, for components/plain.web.tsx and the icons. Any style of theirs overrides these. */
+      :where(.box, .words) {
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.box, .lucide) {
+        flex-shrink: 0;
+      }
+      :where(.words) {
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
     </style>
   </head>
   <body>

@@ -29,6 +29,7 @@ function openIfCode(text: string): boolean {
 }
 
 export default function StockScreen(): ReactNode {
+  'use memo';
   const [q] = [useLocalSearchParams().q].flat();
   const [search, setSearch] = useState('');
   const sought = useDeferredValue(search);
@@ -58,6 +59,7 @@ export default function StockScreen(): ReactNode {
         onScan: openScanned,
       }}
       header={older.offline && <OlderRowsMissing rows="packs" />}
+      rowsInSight={6}
       items={items}
       keyOf={(found) => found.id}
       renderItem={renderFound}

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { OrderWarning } from '@/components/attention/order-warning';
 import { Button } from '@/components/button';
@@ -58,11 +58,14 @@ export default function VerifyScreen(): ReactNode {
 }
 
 function Verify({ order }: { order: SalesOrder }): ReactNode {
+  'use memo';
   const { id } = order;
   const [scans, setScans] = useRemembered(`work/verify/${id}`, verifyScansSchema, []);
   const [confirmed, setConfirmed] = useState(false);
   const state = useRecords((records) => verify(records, id, scans), [id, scans]);
   const blocked = useRecords((records) => unconfirmedDispatchOf(records, id) !== undefined, [id]);
+  // A scan's verdict does not wait for the rows.
+  const rows = useDeferredValue(rowsOf(state));
   const picked = order.status === 'picked';
   const ready = picked && !blocked && state.matches;
   // A change from another device takes the confirmation back.
@@ -90,7 +93,8 @@ function Verify({ order }: { order: SalesOrder }): ReactNode {
       back="/dispatch"
       sync
       keepAwake
-      items={rowsOf(state)}
+      rowsInSight={3}
+      items={rows}
       // Every scan reorders the rows. Keyed by pack, the list's measurements go stale and it ends up drawing them all.
       keyOf={(_, index) => String(index)}
       renderItem={(row) =>

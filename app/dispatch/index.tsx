@@ -7,7 +7,7 @@ import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
 
 const TO_DISPATCH: SalesOrderStatus[] = ['picked'];
 
-async function verify({ id }: SalesOrder): Promise<void> {
+function verify({ id }: SalesOrder): void {
   router.navigate(`/dispatch/${id}`);
 }
 

@@ -73,6 +73,7 @@ export default function LabelsScreen(): ReactNode {
       sync
       action={{ label: 'Label size', icon: Ruler, onPress: () => router.push('/labels/size') }}
       header={<Segmented label="List" hideLabel options={TABS} value={shown} onChange={setShown} />}
+      rowsInSight={5}
       items={rows}
       keyOf={(row) => ('packs' in row ? row.key : row.id)}
       renderItem={(row) =>

@@ -26,7 +26,7 @@ import { labelsOf } from '@/lib/printing/labels/subject';
 import { space } from '@/lib/theme';
 import { counted, figure } from '@/lib/warehouse/wording';
 
-function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
+function Labels({ subject, printAtOnce, booked }: LabelRequest): ReactNode {
   const { settings, chosen: sizeChosen } = useLabelSettings();
   const media = useMemo(() => mediaOf(settings), [settings]);
   const { labels, parents, leftOut } = useRecords((records) => labelsOf(records, subject), [subject]);
@@ -69,6 +69,7 @@ function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
   const sheets = media.sheet ? ` · ${counted(countPages(chosen.length, media, job), 'sheet')}` : '';
   const header = (
     <>
+      <Notice tone="success" message={booked} />
       <Columns minWidth={140}>
         <FieldFrame label="Label size">
           <FieldBox>
@@ -121,6 +122,7 @@ function Labels({ subject, printAtOnce }: LabelRequest): ReactNode {
       back="/labels"
       keepAwake
       header={labels.length > 0 && header}
+      rowsInSight={3}
       items={rows}
       keyOf={({ label }) => label.id}
       renderItem={(row) => <LabelChoice {...row} media={media} onChoose={tick} />}

@@ -1,6 +1,6 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Truck from 'lucide-react-native/icons/truck';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { OrderWarning } from '@/components/attention/order-warning';
 import { Button } from '@/components/button';
@@ -31,14 +31,17 @@ export default function PickTaskScreen(): ReactNode {
 }
 
 function PickTask({ order }: { order: SalesOrder }): ReactNode {
+  'use memo';
   const steps = usePick(order.id);
   const { bin, taking, result } = steps;
   const binId = bin?.id ?? null;
   const lines = useRecords((records) => linesInWorkOrder(records, order.id, binId), [order.id, binId]);
+  // A scan's verdict does not wait for the rows.
+  const rows = useDeferredValue(lines);
   const focused = useIsFocused();
   const picking = order.status !== 'picked';
   const released = order.releasedShortReason !== null;
-  const done = linesComplete(lines);
+  const done = linesComplete(lines.map(({ line }) => line));
 
   return (
     <ListScreen
@@ -46,9 +49,10 @@ function PickTask({ order }: { order: SalesOrder }): ReactNode {
       back="/pick"
       sync
       keepAwake
-      items={lines}
-      keyOf={(line) => line.id}
-      renderItem={(line) => <PickLine line={line} binId={binId} picking={picking} />}
+      rowsInSight={3}
+      items={rows}
+      keyOf={({ line }) => line.id}
+      renderItem={(row) => <PickLine {...row} picking={picking} />}
       header={
         <>
           <OrderWarning orderId={order.id} />
@@ -64,7 +68,7 @@ function PickTask({ order }: { order: SalesOrder }): ReactNode {
       }
       after={
         <>
-          <SplitLabelsButton soId={order.id} />
+          <SplitLabelsButton soId={order.id} result={result} />
           {order.packCount > 0 && (
             <Button compact kind="secondary" label="Put a pack back" onPress={() => router.navigate('/put-away')} />
           )}

@@ -9,8 +9,10 @@ import type { SalesOrder, SalesOrderStatus } from '@/lib/warehouse/records';
 
 const TO_PICK: SalesOrderStatus[] = ['open', 'picking'];
 
-async function startOrResume({ id }: SalesOrder): Promise<void> {
-  if (await performAndToast(startPick(id))) router.navigate(`/pick/${id}`);
+function startOrResume({ id }: SalesOrder): void {
+  // The task opens without waiting for the disk. If the order has gone meanwhile, it says so.
+  router.navigate(`/pick/${id}`);
+  void performAndToast(startPick(id));
 }
 
 export default function PickListScreen(): ReactNode {

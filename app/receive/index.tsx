@@ -115,6 +115,7 @@ export default function PurchaseOrdersToReceive(): ReactNode {
           </>
         )
       }
+      rowsInSight={3}
       items={orders}
       keyOf={(order) => order.id}
       renderItem={(order) => <OrderCard order={order} onPress={() => open(order)} />}

@@ -41,6 +41,7 @@ export default function MovementLogScreen(): ReactNode {
     <ListScreen
       title="Movement log"
       back="/reports"
+      rowsInSight={2}
       {...history}
       header={
         <>

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { subDays } from 'date-fns/subDays';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { ListScreen } from '@/components/list-screen';
 import { OlderRowsMissing } from '@/components/older-rows-missing';
+import { Box } from '@/components/plain';
 import { DayRangeFields } from '@/components/reports/day-range-fields';
 import { ExportButton } from '@/components/reports/export-button';
 import { Text } from '@/components/text';
@@ -29,10 +29,10 @@ async function serverSessions(span: Span): Promise<PickSession[]> {
 
 function Figure({ label, value, unit = '' }: { label: string; value: number | null; unit?: string }): ReactNode {
   return (
-    <View>
+    <Box>
       <Text variant="quantity">{value === null ? '–' : `${value.toLocaleString()}${unit}`}</Text>
       <Text variant="small">{label}</Text>
-    </View>
+    </Box>
   );
 }
 
@@ -82,6 +82,7 @@ export default function PickingEfficiencyScreen(): ReactNode {
           {incomplete && <OlderRowsMissing rows="picks" />}
         </>
       }
+      rowsInSight={4}
       items={older.isLoading ? [] : pickers}
       loading={older.isLoading}
       keyOf={(picker) => picker.userId}

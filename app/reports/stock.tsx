@@ -47,6 +47,7 @@ export default function StockOnHandScreen(): ReactNode {
       title="Stock on hand"
       back="/reports"
       header={<Segmented label="Group" hideLabel options={GROUPINGS} value={by} onChange={setBy} />}
+      rowsInSight={5}
       items={lines}
       keyOf={(line) => ('bin' in line ? line.bin.id + line.product.id : line.id)}
       renderItem={(line) => ('bin' in line ? <BinStockCard stock={line} /> : <ProductCard product={line} />)}

@@ -49,6 +49,7 @@ export default function ShipmentsScreen(): ReactNode {
           {offline && <OlderRowsMissing rows="shipments" />}
         </>
       }
+      rowsInSight={4}
       items={shipments}
       keyOf={(shipment) => ('dispatch' in shipment ? shipment.dispatch.id : shipment.rejection.id)}
       renderItem={(shipment) => <ShipmentCard shipment={shipment} />}

@@ -42,6 +42,7 @@ export function OrderList({ table }: { table: OrderTable }): ReactNode {
     <RecordList
       table={table}
       rows={rows}
+      rowsInSight={4}
       face={faceOf}
       search={search}
       onSearch={setSearch}

@@ -15,7 +15,10 @@ import { type AdminTable, LISTS, NEW } from './lists';
 
 export type CardFace = ComponentProps<typeof Card>;
 
-type Props<T extends AdminTable> = Pick<ComponentProps<typeof ListScreen>, 'header' | 'loading' | 'more'> & {
+type Props<T extends AdminTable> = Pick<
+  ComponentProps<typeof ListScreen>,
+  'header' | 'loading' | 'more' | 'rowsInSight'
+> & {
   table: T;
   /** In the order to show them. */
   rows: Tables[T][];

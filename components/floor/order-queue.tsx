@@ -6,7 +6,6 @@ import { ListScreen } from '@/components/list-screen';
 import { ProgressBar } from '@/components/progress-bar';
 import type { Verdict } from '@/components/scanner/use-scan-queue';
 import type { EmptyStateProps } from '@/components/states';
-import { useSinglePress } from '@/components/use-single-press';
 import { currentRecords, useRecords } from '@/lib/live/records';
 import { dayInWords } from '@/lib/warehouse/days';
 import { orderPickedFor } from '@/lib/warehouse/queries/floor-words';
@@ -18,7 +17,7 @@ import { matching } from '@/lib/warehouse/search';
 import { SALES_ORDER_STATUSES } from '@/lib/warehouse/statuses';
 import { counted } from '@/lib/warehouse/wording';
 
-type Open = (order: SalesOrder) => Promise<void>;
+type Open = (order: SalesOrder) => void;
 type Props = { title: string; statuses: SalesOrderStatus[]; empty: EmptyStateProps; onOpen: Open };
 
 /** The sales orders that wait for one job, oldest first. */
@@ -27,7 +26,7 @@ export function OrderQueue({ title, statuses, empty, onOpen }: Props): ReactNode
   const orders = useRecords((records) => salesOrdersWith(records, statuses), [statuses]);
 
   /** An order is found by its number, or by any pack that is picked for it. */
-  async function onScan(code: string): Promise<Verdict> {
+  function onScan(code: string): Verdict {
     const records = currentRecords();
     const scanned = resolveBarcode(records, code);
     const picked = scanned.kind === 'pack' ? orderPickedFor(records, scanned.pack) : undefined;
@@ -38,7 +37,7 @@ export function OrderQueue({ title, statuses, empty, onOpen }: Props): ReactNode
         ok: false,
         message: `${order.number} is not on this list. Its status is ${SALES_ORDER_STATUSES[order.status].label}.`,
       };
-    await onOpen(order);
+    onOpen(order);
     return { ok: true };
   }
 
@@ -52,6 +51,7 @@ export function OrderQueue({ title, statuses, empty, onOpen }: Props): ReactNode
           ? { label: 'Order or customer', value: search, onChange: setSearch, onScan }
           : undefined
       }
+      rowsInSight={5}
       items={matching('salesOrders', orders, search)}
       keyOf={(order) => order.id}
       renderItem={(order) => <QueuedOrder order={order} onOpen={onOpen} />}
@@ -63,7 +63,6 @@ export function OrderQueue({ title, statuses, empty, onOpen }: Props): ReactNode
 const QueuedOrder = memo(function QueuedOrder({ order, onOpen }: { order: SalesOrder; onOpen: Open }): ReactNode {
   const lines = useRecords((records) => records.find('soLinesByOrder', order.id), [order.id]);
   const rejected = useRecords((records) => needsAttention(records, order.id), [order.id]);
-  const { press } = useSinglePress(() => onOpen(order));
   const done = linesComplete(lines);
   const badges: BadgeProps[] = [SALES_ORDER_STATUSES[order.status]];
   if (order.releasedShortReason !== null) badges.push({ label: 'Released short', tone: 'warning' });
@@ -79,7 +78,7 @@ const QueuedOrder = memo(function QueuedOrder({ order, onOpen }: { order: SalesO
       detail={`${dayInWords(order.createdAt)} · ${size}`}
       badge={badges}
       tone={rejected ? 'danger' : undefined}
-      onPress={press}
+      onPress={() => onOpen(order)}
     >
       {order.status === 'picking' && <ProgressBar label="Lines picked" value={done} max={lines.length} />}
     </Card>

@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
+import { Box } from '@/components/plain';
 import { lotBadges } from '@/components/stock/pack-card';
 import { Text } from '@/components/text';
 import { useRecord, useRecords } from '@/lib/live/records';
 import { colors, radii, space } from '@/lib/theme';
-import { type PickSource, stockToPick } from '@/lib/warehouse/queries/pick-task';
-import type { SOLine } from '@/lib/warehouse/records';
+import { type LineToPick, type PickSource, stockToPick } from '@/lib/warehouse/queries/pick-task';
 import { remaining } from '@/lib/warehouse/rules/picking';
 import { counted, figure } from '@/lib/warehouse/wording';
 
@@ -21,7 +21,7 @@ const BINS_AT_FIRST = 3;
 const BINS_A_STEP = 20;
 const TOTE_PACKS_NAMED = 4;
 
-type Props = { line: SOLine; binId: string | null; picking: boolean };
+type Props = LineToPick & { picking: boolean };
 
 export const PickLine = memo(function PickLine({ line, binId, picking }: Props): ReactNode {
   const product = useRecord('products', line.productId);
@@ -81,28 +81,28 @@ function Sources({ productId, left, binId }: { productId: string; left: number; 
 const Source = memo(function Source({ bin, qty, packs, oldest, here }: PickSource & { here: boolean }): ReactNode {
   const badges = lotBadges(oldest);
   return (
-    <View testID="pick-source" style={[styles.source, here && styles.here]}>
-      <View style={styles.row}>
+    <Box testID="pick-source" style={[styles.source, here && styles.here]}>
+      <Box style={styles.row}>
         <MapPin size={18} color={colors.navy} />
         <Text variant="quantity" style={styles.grow}>
           {bin.code}
         </Text>
         <Text variant="small">{here ? 'You are here' : `${figure(qty)} in ${counted(packs, 'pack')}`}</Text>
-      </View>
-      <View style={styles.row}>
+      </Box>
+      <Box style={styles.row}>
         <Text variant="code" style={styles.grow}>
           {oldest.barcode}
         </Text>
         <Text variant="small">holds {figure(oldest.qty)}</Text>
-      </View>
+      </Box>
       {badges.length > 0 && (
-        <View style={styles.row}>
+        <Box style={styles.row}>
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 

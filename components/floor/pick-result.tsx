@@ -44,8 +44,10 @@ export function PickResultNotice({ soId, result }: { soId: string; result: PickR
   );
 }
 
-/** The labels of all the order's splits that were not printed as they happened. */
-export function SplitLabelsButton({ soId }: { soId: string }): ReactNode {
+/** The labels of all the order's splits that were not printed as they happened, unless `result` offers just those. */
+export function SplitLabelsButton({ soId, result }: { soId: string; result?: PickResult | null }): ReactNode {
+  'use memo';
   const packIds = useRecords((records) => splitLabelsToPrint(records, soId), [soId]);
+  if (result?.ok && packIds.every((id) => id === result.packId || id === result.parentId)) return null;
   return <PrintButton packIds={packIds} label={`Print ${counted(packIds.length, 'split label')}`} />;
 }

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { Box } from '@/components/plain';
 import { PackCard } from '@/components/stock/pack-card';
 import { Text } from '@/components/text';
 import { useRecords } from '@/lib/live/records';
@@ -35,14 +36,14 @@ export function PackInHand({ pack, onCancel }: { pack: Pack; onCancel: () => voi
     <>
       {order && <Notice tone="warning" message={putBackWarning(order, rest)} />}
       <PackCard testID="in-hand" pack={pack} tone="info" onPress={undefined}>
-        <View style={styles.suggestion}>
-          <View style={styles.words}>
+        <Box style={styles.suggestion}>
+          <Box style={styles.words}>
             <Text variant="label">Suggested bin</Text>
             {suggestion && <Text variant="codeLarge">{suggestion.bin.code}</Text>}
             <Text variant="small">{suggestion ? WHY[suggestion.why] : 'None is empty. Scan any bin with room.'}</Text>
-          </View>
+          </Box>
           <Button compact kind="secondary" label="Cancel" onPress={onCancel} />
-        </View>
+        </Box>
       </PackCard>
     </>
   );

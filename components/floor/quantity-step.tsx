@@ -18,6 +18,7 @@ import type { PickSteps, Taking } from './use-pick';
 
 /** Asks how much of the scanned pack goes into the tote. */
 export function QuantityStep({ taking, steps }: { taking: Taking; steps: PickSteps }): ReactNode {
+  'use memo';
   const { pack, lineId, typed, error } = taking;
   const line = useRecord('soLines', lineId);
   const unit = useRecord('products', pack.productId)?.unit;

@@ -13,6 +13,7 @@ import { restOrderOf } from '@/lib/warehouse/rules/sales-orders';
 
 /** Says that an order was released short. An admin can release it, order the rest, or take the release back. */
 export function ShortRelease({ order }: { order: SalesOrder }): ReactNode {
+  'use memo';
   const isAdmin = useIsAdmin();
   const rest = useRecords((records) => restOrderOf(records, order), [order]);
 

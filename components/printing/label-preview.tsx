@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { memo, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/text';
+import { pressedBy, Tick } from '@/components/tick';
 import { describeLabel, type Label } from '@/lib/printing/labels/label';
 import { layOutLabel } from '@/lib/printing/labels/lay-out';
 import type { Media } from '@/lib/printing/labels/stocks';
@@ -9,7 +9,6 @@ import { colors, pressedLook, radii, shadows, space } from '@/lib/theme';
 import { PagePreview } from './page-preview';
 
 const EDGE = 2;
-const TICK = 26;
 const MOST_POINTS_PER_MM = 4.6;
 const TALLEST = 400;
 
@@ -45,15 +44,13 @@ export const LabelChoice = memo(function LabelChoice(props: ChoiceProps): ReactN
       role="checkbox"
       aria-checked={chosen}
       aria-label={describeLabel(label)}
-      onPress={() => onChoose(label.id, !chosen)}
+      {...pressedBy(() => onChoose(label.id, !chosen))}
       style={({ pressed }) => [styles.choice, pressed && pressedLook]}
     >
       <View aria-hidden style={!chosen && styles.leftOut}>
         <LabelPreview label={label} media={media} edge={chosen ? colors.navy : colors.white} />
       </View>
-      <View style={[styles.tick, chosen && styles.ticked]}>
-        {chosen && <Check size={16} strokeWidth={3.5} color={colors.white} />}
-      </View>
+      <Tick ticked={chosen} style={styles.tick} />
       {caption && (
         <Text variant="small" center style={styles.caption}>
           {caption}
@@ -68,18 +65,5 @@ const styles = StyleSheet.create({
   choice: { alignSelf: 'center', marginTop: space.sm },
   caption: { marginTop: space.xs },
   leftOut: { opacity: 0.55 },
-  tick: {
-    position: 'absolute',
-    top: -10,
-    right: -10,
-    width: TICK,
-    height: TICK,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: EDGE,
-    borderColor: colors.outline,
-    backgroundColor: colors.white,
-  },
-  ticked: { borderColor: colors.navy, backgroundColor: colors.navy },
+  tick: { position: 'absolute', top: -10, right: -10, zIndex: 1, borderRadius: radii.pill },
 });

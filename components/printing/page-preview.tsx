@@ -1,8 +1,8 @@
 import { createElement, memo, useId, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { ClipPath, G, Image, Line, Rect, Text } from 'react-native-svg';
-import { WHITE, type Page } from '@/lib/printing/page';
-import { svgNodes, viewBox, type SvgNode } from '@/lib/printing/svg';
+import Svg, { ClipPath, G, Image, Line, Path, Rect, Text } from 'react-native-svg';
+import { WHITE, type Page, type Shape } from '@/lib/printing/page';
+import { barsPath, svgNodes, viewBox, type SvgNode } from '@/lib/printing/svg';
 
 const ELEMENTS = { text: Text, line: Line, rect: Rect, image: Image } as Record<SvgNode['tag'], ComponentType>;
 
@@ -17,6 +17,12 @@ function draw({ tag, attributes, text, clip }: SvgNode, key: string): ReactEleme
       <G clipPath={`url(#${key})`}>{element}</G>
     </G>
   );
+}
+
+/** A barcode is one path here: on a phone each element is a view of its own. */
+function drawShape(shape: Shape, key: string): ReactElement[] {
+  if (shape.kind === 'bars') return [<Path key={key} d={barsPath(shape)} />];
+  return svgNodes(shape).map((node, index) => draw(node, `${key}-${index}`));
 }
 
 interface Props {
@@ -34,7 +40,7 @@ export const PagePreview = memo(function PagePreview({ page, width, description 
   return (
     <View accessible role="img" aria-label={description} style={{ width, height, backgroundColor: WHITE }}>
       <Svg width={width} height={height} viewBox={viewBox(page.width, page.height)}>
-        {page.shapes.flatMap(svgNodes).map((node, index) => draw(node, `${id}-${index}`))}
+        {page.shapes.flatMap((shape, index) => drawShape(shape, `${id}-${index}`))}
       </Svg>
     </View>
   );

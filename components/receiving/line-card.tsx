@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { BadgeProps } from '@/components/badge';
 import { Card } from '@/components/card';
-import { colors, pressedLook, radii, sizes } from '@/lib/theme';
+import { pressedBy, Tick } from '@/components/tick';
+import { pressedLook, sizes } from '@/lib/theme';
 import type { ChosenLine } from '@/lib/warehouse/delivery';
 import type { OrderLine } from '@/lib/warehouse/queries/purchase-orders';
 import type { POLine } from '@/lib/warehouse/records';
@@ -39,12 +40,10 @@ export function LineCard({ line, product, chosen, onPress, onTick }: Props): Rea
       role="checkbox"
       aria-label={`${product.sku} is in this delivery`}
       aria-checked={Boolean(chosen)}
-      onPress={onTick}
+      {...pressedBy(onTick)}
       style={({ pressed }) => [styles.target, pressed && pressedLook]}
     >
-      <View style={[styles.tick, chosen && styles.ticked]}>
-        {chosen && <Check size={20} strokeWidth={3} color={colors.white} />}
-      </View>
+      <Tick ticked={Boolean(chosen)} />
     </Pressable>
   );
   return (
@@ -63,14 +62,4 @@ export function LineCard({ line, product, chosen, onPress, onTick }: Props): Rea
 
 const styles = StyleSheet.create({
   target: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center' },
-  tick: {
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.badge,
-    borderWidth: 2,
-    borderColor: colors.outline,
-  },
-  ticked: { backgroundColor: colors.navy, borderColor: colors.navy },
 });

@@ -107,6 +107,7 @@ export function OrderReceiver({ order }: { order: PurchaseOrder }): ReactNode {
           {receipts.length > 0 && <Segmented hideLabel label="Show" options={tabs} value={tab} onChange={setTab} />}
         </>
       }
+      rowsInSight={3}
       items={showsReceipts ? receipts : shown}
       keyOf={(item) => ('line' in item ? item.line.id : item.id)}
       renderItem={(item) =>

@@ -44,7 +44,9 @@ export function useReceive(): Receiver {
     }
     signalAccepted();
     onBooked(() => {
-      if (packs > 0) return openLabels({ receiptId: outcome.value.receiptId }, { printAtOnce: true, replace: true });
+      const booked = `${counted(packs, 'pack')} booked into RECEIVING`;
+      if (packs > 0)
+        return openLabels({ receiptId: outcome.value.receiptId }, { printAtOnce: true, replace: true, booked });
       toast('Damage recorded. Those units stay outstanding.');
       goBack(`/receive/${delivery.poId}`);
     });

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/button';
 import { FieldBox } from '@/components/field-frame';
 import { Input } from '@/components/input';
 import { Notice } from '@/components/notice';
+import { Box } from '@/components/plain';
 import { ScrollToTop } from '@/components/screen';
 import { Text } from '@/components/text';
 import { colors, radii, space } from '@/lib/theme';
@@ -27,6 +28,7 @@ type Props = {
 
 /** The one scanner: camera, typing and handheld scanners all end in `onScan`, whose verdict it shows. */
 export function Scanner({ prompt, onScan }: Props): ReactNode {
+  'use memo';
   const [typed, setTyped] = useState('');
   const [focused, setFocused] = useState(false);
   const [result, setResult] = useState<ScanResult | null>(null);
@@ -48,12 +50,12 @@ export function Scanner({ prompt, onScan }: Props): ReactNode {
 
   return (
     <View ref={box} style={[styles.box, result?.ok === false && styles.refused]}>
-      <View style={styles.prompt}>
+      <Box style={styles.prompt}>
         <ScanBarcode size={24} color={colors.navy} />
         <Text variant="title" aria-live="polite" style={styles.words}>
           {prompt}
         </Text>
-      </View>
+      </Box>
       <Viewfinder active={active} onCode={enqueue} />
       <FieldBox focused={focused}>
         <Input

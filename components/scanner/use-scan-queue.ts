@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { messageOf } from '@/components/toast';
 import { signalAccepted, signalRefusal } from '@/lib/device/haptics';
@@ -34,16 +35,17 @@ async function judge(code: string, onScan: ScanHandler): Promise<Omit<ScanResult
  * scanned right after a pack meets a handler that knows of the pack.
  */
 export function useScanQueue(onScan: ScanHandler, onResult: (result: ScanResult) => void): (code: string) => void {
-  const [waiting, setWaiting] = useState<{ id: number; code: string }[]>([]);
+  // A store's change is rendered before the next frame, and brings the handler's own state along. State might miss it.
+  const [waiting] = useState(() => createStore<{ id: number; code: string }[]>(() => []));
   const counts = useRef({ queued: 0, begun: 0 });
-  const next = waiting[0];
+  const next = useStore(waiting, (scans) => scans[0]);
 
   const handle = useEffectEvent(async (id: number, code: string) => {
     const result = await judge(code, onScan);
     if (result.ok) signalAccepted();
     else signalRefusal();
     onResult({ id, ...result });
-    setWaiting((scans) => scans.slice(1));
+    waiting.setState((scans) => scans.slice(1), true);
   });
 
   useEffect(() => {
@@ -52,8 +54,11 @@ export function useScanQueue(onScan: ScanHandler, onResult: (result: ScanResult)
     void handle(next.id, next.code);
   }, [next]);
 
-  return useCallback((code) => {
-    const scan = { id: ++counts.current.queued, code: code.trim() };
-    setWaiting((scans) => [...scans, scan]);
-  }, []);
+  return useCallback(
+    (code) => {
+      const scan = { id: ++counts.current.queued, code: code.trim() };
+      waiting.setState((scans) => [...scans, scan], true);
+    },
+    [waiting],
+  );
 }

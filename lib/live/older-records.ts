@@ -10,14 +10,13 @@ import type {
 import type { Movement, Tables } from '@/lib/warehouse/records';
 import { resolveBarcode, type Scanned } from '@/lib/warehouse/resolve-barcode';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { currentRecords, useHistoryComplete, useRecords } from './records';
 import { runningDevice, useLive } from './running-device';
 import { callServer, ServerError } from './server-calls';
+import { useIsTyping } from './use-is-typing';
 
 const EXPORT_PAGE = 5000;
-/** The server is asked once the typing has paused for this long. */
-const TYPING_PAUSE_MS = 250;
 
 export interface Older {
   loading: boolean;
@@ -36,15 +35,6 @@ function useRetryOnline(failed: boolean, retry: () => unknown): void {
   const online = useLive((state) => state.status.online);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a failure while online must not start a loop
   useEffect(() => void (online && failed && retry()), [online]);
-}
-
-function useIsTyping(text: string): boolean {
-  const [rested, setRested] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setRested(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text !== rested;
 }
 
 function usePages<P extends { next: string | null }>(
@@ -102,12 +92,15 @@ export async function readAllPages<P extends { next: string | null }>(
   query: Query,
   onPage: (page: P) => void | Promise<void>,
 ): Promise<void> {
-  let before = query.before ?? null;
-  do {
-    const page: P = await callServer<P>('GET', path, { query: { ...query, before, limit: EXPORT_PAGE } });
+  const fetchPage = (before?: string): Promise<P> =>
+    callServer<P>('GET', path, { query: { ...query, before, limit: EXPORT_PAGE } });
+  for (let coming: Promise<P> | null = fetchPage(query.before); coming;) {
+    const page: P = await coming;
+    // The server reads the next page while this one is handled. A failure is heard when its turn comes.
+    coming = page.next ? fetchPage(page.next) : null;
+    coming?.catch(() => undefined);
     await onPage(page);
-    before = page.next;
-  } while (before);
+  }
 }
 
 /** Lends the store a record that it has dropped, with all that its screen shows. False if the server has none either. */

@@ -4,10 +4,10 @@ import type { Holdings } from '@/lib/warehouse/indexes';
 import { MemoryRecords } from '@/lib/warehouse/memory-records';
 import type { Table, Tables } from '@/lib/warehouse/records';
 import type { Outcome } from '@/lib/warehouse/refusal';
-import { NavigationContext } from 'expo-router/react-navigation';
-import { useCallback, useContext, useMemo, useSyncExternalStore, type DependencyList } from 'react';
+import { useMemo, type DependencyList } from 'react';
 import { useLive } from './running-device';
 import { isSameSelection } from './same-selection';
+import { useWhileInSight } from './use-while-in-sight';
 
 const NOTHING = new MemoryRecords();
 
@@ -29,26 +29,10 @@ function selectionOf<T>(select: (records: Holdings) => T): () => T {
   };
 }
 
-/**
- * Selects again after each change to the records, and renders again if that gives something else.
- * A screen that is out of sight catches up when it comes back.
- */
+/** Selects again after each change to the records, and renders again if that gives something else. */
 export function useRecords<T>(select: (records: Holdings) => T, deps: DependencyList): T {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stopHearing = useLive.subscribe(() => (navigation?.isFocused() ?? true) && notify());
-      const stopWatching = navigation?.addListener('focus', notify);
-      return () => {
-        stopHearing();
-        stopWatching?.();
-      };
-    },
-    [navigation],
-  );
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the linter checks `deps` against `select` at each caller
-  const selection = useMemo(() => selectionOf(select), deps);
-  return useSyncExternalStore(subscribe, selection);
+  return useWhileInSight(useMemo(() => selectionOf(select), deps));
 }
 
 export function useRecord<T extends Table>(table: T, id: string | null | undefined): Tables[T] | undefined {

@@ -102,7 +102,7 @@ describe('a pick', () => {
     ]);
     warehouse.pick(order, first);
     expect(readPickScan(records, order.id, second.barcode, shelf)).toMatchObject({ line: { position: 2 } });
-    expect(linesInWorkOrder(records, order.id, spare.id).map(({ position }) => position)).toEqual([3, 2, 1]);
+    expect(linesInWorkOrder(records, order.id, spare.id).map(({ line }) => line.position)).toEqual([3, 2, 1]);
   });
 
   test('owes the labels of both halves of a split until they are printed', () => {

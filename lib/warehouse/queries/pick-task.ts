@@ -56,11 +56,19 @@ export function linesComplete(lines: readonly SOLine[]): number {
   return lines.filter((line) => remaining(line) === 0).length;
 }
 
+export interface LineToPick {
+  line: SOLine;
+  /** The scanned bin, if it has stock for this line. */
+  binId: string | null;
+}
+
 /** What can be picked in the scanned bin comes first, and finished lines last. */
-export function linesInWorkOrder(records: Records, soId: string, binId: string | null): SOLine[] {
+export function linesInWorkOrder(records: Records, soId: string, binId: string | null): LineToPick[] {
   const here = new Set(binId ? linesServedBy(records, soId, binId) : []);
   const rank = (line: SOLine): number => (here.has(line) ? 0 : remaining(line) > 0 ? 1 : 2);
-  return soLinesOf(records, soId).sort((a, b) => rank(a) - rank(b));
+  return soLinesOf(records, soId)
+    .sort((a, b) => rank(a) - rank(b))
+    .map((line) => ({ line, binId: here.has(line) ? binId : null }));
 }
 
 export type PickScan = { bin: Bin } | { pack: Pack; line: SOLine };
