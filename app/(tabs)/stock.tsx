@@ -1,18 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ListScreen } from '@/components/list-screen';
 import { OlderRowsMissing } from '@/components/older-rows-missing';
 import { openScanned } from '@/components/stock/open-scanned';
 import { PackCard } from '@/components/stock/pack-card';
 import { BinCard, ProductCard } from '@/components/stock/stock-cards';
+import { toast } from '@/components/toast';
 import { useOlder } from '@/lib/live/older-records';
 import { currentRecords, useRecords } from '@/lib/live/records';
 import { readSerial } from '@/lib/warehouse/barcodes';
 import { notHeld } from '@/lib/warehouse/lookups';
 import { hasLotLike, searchStock, type Found } from '@/lib/warehouse/queries/stock-search';
 import { resolveBarcode } from '@/lib/warehouse/resolve-barcode';
-import { toast } from '@/components/toast';
 
 function renderFound(found: Found): ReactElement {
   if ('sku' in found) return <ProductCard product={found} />;
@@ -32,13 +32,12 @@ export default function StockScreen(): ReactNode {
   'use memo';
   const [q] = [useLocalSearchParams().q].flat();
   const [search, setSearch] = useState('');
-  const sought = useDeferredValue(search);
-  const held = useRecords((records) => searchStock(records, sought), [sought]);
+  const held = useRecords((records) => searchStock(records, search), [search]);
   // Older packs matter only to a search for a lot, so the server is spared the others.
-  const older = useOlder('packs', { q: sought }, sought.trim() !== '' && held.every((found) => 'lot' in found));
+  const older = useOlder('packs', { q: search }, search.trim() !== '' && held.every((found) => 'lot' in found));
   const items = useMemo(
-    () => held.concat(notHeld(currentRecords(), 'packs', older.rows).filter((pack) => hasLotLike(pack, sought))),
-    [held, older.rows, sought],
+    () => held.concat(notHeld(currentRecords(), 'packs', older.rows).filter((pack) => hasLotLike(pack, search))),
+    [held, older.rows, search],
   );
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Truck from 'lucide-react-native/icons/truck';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { Segmented } from '@/components/choices';
@@ -38,7 +38,7 @@ export default function PurchaseOrdersToReceive(): ReactNode {
   const [typed, setTyped] = useState('');
   const [closed, setClosed] = useState(false);
   const [scanned, setScanned] = useState<Extract<Scanned, { kind: 'product' }> | null>(null);
-  const search = useDeferredValue(typed.trim());
+  const search = typed.trim();
   const older = useOlder('purchaseOrders', { q: search.slice(0, LIMITS.name) }, closed);
   const orders = useRecords(
     (records) => {

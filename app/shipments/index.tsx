@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Truck from 'lucide-react-native/icons/truck';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Segmented } from '@/components/choices';
 import { openShipment } from '@/components/links';
@@ -23,7 +23,7 @@ const STATUS_OPTIONS = [
 export default function ShipmentsScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [status, setStatus] = useState<DispatchStatus | null>(null);
-  const search = useDeferredValue(typed.trim().slice(0, LIMITS.name));
+  const search = typed.trim().slice(0, LIMITS.name);
   const { rows, loading, offline, more } = useOlder('dispatches', { q: search });
   const shipments = useRecords((records) => listShipments(records, rows, { search, status }), [rows, search, status]);
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useRecords } from '@/lib/live/records';
 import type { Tables } from '@/lib/warehouse/records';
@@ -15,13 +15,8 @@ type Props<T extends CatalogueTable> = {
 /** Users, products or bins: the active ones first. */
 export function CatalogueList<T extends CatalogueTable>({ table, face }: Props<T>): ReactNode {
   const [search, setSearch] = useState('');
-  const rows = useRecords(
-    (records) => {
-      const all = records.inOrder(table);
-      return [...all.filter(({ active }) => active), ...all.filter(({ active }) => !active)];
-    },
-    [table],
-  );
+  const all = useRecords((records) => records.inOrder(table), [table]);
+  const rows = useMemo(() => all.filter(({ active }) => active).concat(all.filter(({ active }) => !active)), [all]);
   const faceOf = (row: Tables[T]): CardFace => ({
     ...face(row),
     ...(!row.active && { badge: { label: 'Inactive', tone: 'neutral' }, tone: 'neutral' }),

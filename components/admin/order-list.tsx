@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Segmented } from '@/components/choices';
 import { OlderRowsMissing } from '@/components/older-rows-missing';
@@ -25,7 +25,7 @@ const VIEWS = [
 export function OrderList({ table }: { table: OrderTable }): ReactNode {
   const [search, setSearch] = useState('');
   const [showAll, setShowAll] = useState(false);
-  const q = useDeferredValue(search.trim().slice(0, LIMITS.name));
+  const q = search.trim().slice(0, LIMITS.name);
   const all = showAll || q !== '';
   const older = useOlder(table, { q }, all);
   const olderRows = older.rows;

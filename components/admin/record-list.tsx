@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ComponentProps, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ComponentProps, type ReactNode, useMemo } from 'react';
 
 import { Card } from '@/components/card';
 import { ListScreen } from '@/components/list-screen';
@@ -46,8 +46,7 @@ function RecordCard<Row>({ row, face, onPress }: CardProps<Row>): ReactNode {
 export function RecordList<T extends AdminTable>(props: Props<T>): ReactNode {
   const { table, rows, face, search, onSearch, emptyTitle, ...list } = props;
   const { title, path, icon, importKind } = LISTS[table];
-  const sought = useDeferredValue(search);
-  const items = useMemo(() => matching(table, rows, sought), [table, rows, sought]);
+  const items = useMemo(() => matching(table, rows, search), [table, rows, search]);
   const open = (id: string): void => router.push(`${path}/${id}`);
 
   function openScanned(code: string): Verdict | undefined {
