@@ -56,6 +56,6 @@ export function NumberField(props: TextFieldProps): ReactNode {
 const styles = StyleSheet.create({
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
   number: { ...type.quantity, fontSize: 22 },
-  empty: { fontWeight: '400' },
+  empty: { fontSize: type.input.fontSize, fontWeight: '400' },
   suffix: { maxWidth: '40%', marginRight: space.md },
 });

@@ -16,7 +16,7 @@ import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { useFetched } from '@/lib/live/older-records';
-import { currentRecords, useRecord } from '@/lib/live/records';
+import { currentRecords, useHistoryLoaded, useRecord } from '@/lib/live/records';
 import type { LineFields } from '@/lib/warehouse/actions/orders';
 import type { Action } from '@/lib/warehouse/actions/scene';
 import type { Fields } from '@/lib/warehouse/fields';
@@ -52,6 +52,9 @@ export function OrderForm<T extends OrderTable, Typed extends FieldValues>(props
   // A form stays when its order is deleted under it, so that it can leave in its own time.
   const [opened, setOpened] = useState(NEW);
   if (order && opened !== id) setOpened(id);
+  // The next number also has to pass those of finished orders.
+  const historyLoaded = useHistoryLoaded();
+  if (id === NEW && !historyLoaded) return <MissingRecord {...missingFrom(table)} loading />;
   return id === opened || id === NEW ? (
     <Form key={id} {...props} order={order} />
   ) : (

@@ -44,6 +44,11 @@ export async function perform<T>(action: Action<T>): Promise<Outcome<T>> {
   return useLive.getState().device?.store.perform(action) ?? refusal('not_saved', 'Not saved: the app is not open.');
 }
 
+/** False for the first moments after a start, while only the live records are in memory. */
+export function useHistoryLoaded(): boolean {
+  return useLive(({ device }) => !!device?.store.replica.historyLoaded);
+}
+
 /** False if the device lacks older history, which the server then has to be asked for. */
 export function useHistoryComplete(): boolean {
   return useLive(({ device }) => !!device?.store.replica.historyLoaded && !device.store.replica.position?.floor);

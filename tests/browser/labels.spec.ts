@@ -29,7 +29,7 @@ test('labels printed at the bench leave "Labels to print" on every device, and c
   await expect(bench.getByRole('checkbox', { checked: true })).toHaveCount(3);
   await expectAccessible(bench);
   await shot(bench, 'labels-print');
-  await bench.getByRole('checkbox', { name: packs[1].barcode }).click();
+  await bench.getByRole('checkbox', { name: packs[1].barcode }).press('Space');
   await button(bench, 'More copies').click();
   await button(bench, 'Print 4 labels').dblclick();
   await expect(button(bench, 'Print again')).toBeVisible();

@@ -34,6 +34,8 @@ test('acceptance check 5: picking 4 of 10 splits the pack and offers the label',
 
   await scanBinAndPack(page, shelf, bolts);
   await expect(quantity(page)).toHaveValue('4');
+  // Some scanners send a second Enter.
+  await page.keyboard.press('Enter');
   await expectAccessible(page);
   await shot(page, 'pick-quantity');
   await button(page, 'Pick').dblclick();
@@ -50,6 +52,7 @@ test('acceptance check 5: picking 4 of 10 splits the pack and offers the label',
   ]);
 
   await expect(said(page, `New pack ${child.barcode}`)).toContainText(`${bolts.barcode} keeps 6`);
+  await expect(button(page, /split label/)).toHaveCount(0);
   await shot(page, 'pick-split');
   await button(page, 'Print both labels').click();
   await expect(page.getByRole('checkbox', { name: child.barcode })).toBeChecked();

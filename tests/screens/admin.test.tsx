@@ -1,3 +1,4 @@
+import { keysOf } from '@/lib/store/pages';
 import { soLinesOf } from '@/lib/warehouse/lookups';
 
 import { openApp, pass, press, scan, screen, type } from '../support/screens';
@@ -44,4 +45,23 @@ test('a count that a pick overtook is refused once, and not booked on top of it'
   await press('Adjust stock');
   await pass(1000);
   expect(server.records.all('movements').filter(({ type }) => type === 'adjust')).toMatchObject([{ qty: -1 }]);
+});
+
+test('an order form that opens as the app starts does not offer the number of a closed order', async () => {
+  const server = new StandInServer();
+  const { office } = server;
+  office.receive(office.purchaseOrder('PO-9000', [[office.product('BOLT-M8'), 5]]), 5);
+  const phone = await openApp(server);
+  await pass(2000);
+  const get = phone.storage.get.bind(phone.storage);
+  const [manifest] = await get(['manifest']);
+  const history = JSON.parse(manifest!).history.flatMap(keysOf);
+  phone.storage.get = async (keys) => {
+    if (history.includes(keys[0])) await new Promise((resolve) => setTimeout(resolve, 3000));
+    return get(keys);
+  };
+
+  await openApp(server, { phone, email: null, path: '/admin/purchase-orders/new' });
+  await pass(3000);
+  expect(screen.getByLabelText('Order number').props.value).toBe('PO-9001');
 });

@@ -43,6 +43,7 @@ export function expectLabels(page: Page, labels: number) {
 export async function receiveAndReturn(page: Page, labels: number) {
   await button(page, 'Receive and print').click();
   await expectLabels(page, labels);
+  await expect(page.getByText(new RegExp(`^${labels} packs? booked into RECEIVING`))).toBeVisible();
   await button(page, 'Back').click();
 }
 
