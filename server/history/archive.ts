@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { checked, id, optionalParagraph } from '@/lib/warehouse/fields';
 import type { ArchivePage, ArchiveSearch, ArchiveTable } from '@/lib/warehouse/protocol';
-import type { Tables, User } from '@/lib/warehouse/records';
+import type { Tables } from '@/lib/warehouse/records';
 import { searchWords } from '@/lib/warehouse/search';
 import { isRestricted } from '@/lib/warehouse/visibility';
+import type { Caller } from '@/server/accounts/tokens';
 import { parseRows } from '@/server/database/read-records';
 import { keysIn } from '@/server/database/statements';
 import type { Warehouse } from '@/server/warehouse';
@@ -12,23 +12,18 @@ import { SearchTexts } from './search-texts';
 /** A dispatch holds its whole note, so fewer of them make a page. */
 const DISPATCHES_A_PAGE = 200;
 
-/** Packs are too many to hold in memory. */
-const HELD: ArchiveTable[] = ['purchaseOrders', 'salesOrders', 'dispatches'];
-
 const searchSchema = optionalParagraph('The search');
 
 type Search = ArchiveSearch & { before?: string; limit: number };
 
 export class Archive {
-  private readonly texts: Map<ArchiveTable, SearchTexts>;
+  private readonly texts: Partial<Record<ArchiveTable, SearchTexts>> = {};
 
-  constructor(private readonly warehouse: Warehouse) {
-    this.texts = new Map(HELD.map((table) => [table, new SearchTexts(warehouse.queries, table)]));
-  }
+  constructor(private readonly warehouse: Warehouse) {}
 
   /** Newest first by id, which begins with the time that the record was made, and never changes between pages. */
   async search(
-    viewer: User,
+    { user: viewer, head }: Caller,
     table: ArchiveTable,
     { q = '', from, to, before, limit }: Search,
   ): Promise<ArchivePage<ArchiveTable>> {
@@ -44,13 +39,9 @@ export class Archive {
       if (to) query = query.where('startedAt', '<', to);
       if (isRestricted(viewer, table)) query = query.where('pickerId', '=', viewer.id);
     }
-    const texts = this.texts.get(table);
-    if (texts && words.length > 0) {
-      query = query.where(keysIn(queries, await texts.find(words, most + 1, before)).include('id'));
-    } else {
-      for (const word of words) {
-        query = query.where(sql<boolean>`search like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
-      }
+    if (words.length > 0) {
+      const texts = await (this.texts[table] ??= new SearchTexts(queries, table)).at(head.seq);
+      query = query.where(keysIn(queries, texts.find(words, most + 1, before)).include('id'));
     }
 
     const found = await query

@@ -1,54 +1,57 @@
-import type { Queries, RecordTable } from '@/server/database/schema';
-import { runOften } from '@/server/database/statements';
+import { setImmediate } from 'node:timers/promises';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Queries, RecordTable, Schema } from '@/server/database/schema';
+import { TextBlocks } from './text-blocks';
 
-interface Text {
-  id: string;
-  seq: number;
-  /** Null once deleted. */
-  search: string | null;
-}
+/** The first search of a table reads all of it. Other requests get their turn between reads. */
+const ROWS_A_READ = 2000;
+
+type Rows = SelectQueryBuilder<Schema, RecordTable, { id: string; search: unknown }>;
 
 /**
  * One table's search texts, in memory. No plain index finds a word inside a text, and the database would read every
- * record whole to do so. Each search first reads what has changed, so it also sees other processes' writes.
+ * record to do so. Each search first reads what has changed, so it also sees other processes' writes.
  */
 export class SearchTexts {
-  private readonly byId = new Map<string, Text>();
-  private readonly oldestFirst: Text[] = [];
-  private seq = 0;
+  private readonly blocks = new TextBlocks();
+  /** Every change up to here is held. Null until the table has been read. */
+  private seq: number | null = null;
+  /** One read at a time, or an older text could replace a newer one. */
+  private reading: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly queries: Queries,
     private readonly table: RecordTable,
   ) {}
 
-  /** The highest ids below `before` of the records that have all the words. */
-  async find(words: string[], count: number, before?: string): Promise<string[]> {
-    await this.catchUp();
-    const found: string[] = [];
-    for (let at = this.oldestFirst.length - 1; at >= 0 && found.length < count; at -= 1) {
-      const { id, search } = this.oldestFirst[at] as Text;
-      if (words.every((word) => search?.includes(word)) && (!before || id < before)) found.push(id);
-    }
-    return found;
+  /** The texts as they were at `headSeq`, or later. */
+  async at(headSeq: number): Promise<TextBlocks> {
+    const caughtUp = this.reading.then(() => this.catchUp(headSeq));
+    this.reading = caughtUp.catch(() => {});
+    await caughtUp;
+    return this.blocks;
   }
 
-  private async catchUp(): Promise<void> {
-    const { queries, table, seq, byId, oldestFirst } = this;
-    const changed = await runOften(queries, `texts of ${table}`, [0, 1, seq], () =>
-      queries.selectFrom(table).select(['id', 'seq', 'search']).where('live', 'in', [0, 1]).where('seq', '>', seq),
-    );
-    const before = byId.size;
-    for (const text of changed as Text[]) {
-      const held = byId.get(text.id);
-      if (!held) {
-        byId.set(text.id, text);
-        oldestFirst.push(text);
-      }
-      // Two searches can overlap, and the older read can come back last.
-      else if (text.seq > held.seq) Object.assign(held, text);
-      this.seq = Math.max(this.seq, text.seq);
+  private async catchUp(headSeq: number): Promise<void> {
+    if (this.seq === null) await this.readAll();
+    else if (this.seq < headSeq) await this.take(this.rows().where('live', 'in', [0, 1]).where('seq', '>', this.seq));
+    this.seq = Math.max(this.seq ?? 0, headSeq);
+  }
+
+  private async readAll(): Promise<void> {
+    for (let last: string | undefined = ''; last !== undefined; await setImmediate()) {
+      last = await this.take(this.rows().where('id', '>', last).orderBy('id').limit(ROWS_A_READ));
     }
-    if (byId.size > before) oldestFirst.sort((one, other) => (one.id < other.id ? -1 : 1));
+  }
+
+  private rows(): Rows {
+    return this.queries.selectFrom(this.table).select(['id', 'search']);
+  }
+
+  /** Gives the last row's id. */
+  private async take(query: Rows): Promise<string | undefined> {
+    const rows = await query.execute();
+    this.blocks.put(rows.map(({ id, search }) => [id, String(search ?? '')]));
+    return rows.at(-1)?.id;
   }
 }

@@ -35,7 +35,7 @@ export const historyRoutes: Routes = async (app, { warehouse }) => {
         response: { 200: z.object({ rows: records, next }) },
       },
     },
-    ({ caller, params, query }) => archive.search(caller.user, params.table, query),
+    ({ caller, params, query }) => archive.search(caller, params.table, query),
   );
 
   app.get(
