@@ -72,13 +72,15 @@ export async function runImport(
   target: ImportTarget,
   options: ImportOptions,
 ): Promise<ImportReport> {
-  const plan = await PLANNERS[kind](sheet.rows, target, stagesOf(sheet.rows.length, target), options);
+  const rows = sheet.rows.length;
+  // Taken out of the sheet, so that their memory is free again once they are planned.
+  const plan = await PLANNERS[kind](sheet.rows.splice(0), target, stagesOf(rows, target), options);
   await runSteps(kind, plan.steps, target);
   const ignored = sheet.ignoredColumns.slice(0, 30).map(quoted).join(', ');
   return {
     kind,
     dryRun: options.dryRun,
-    rows: sheet.rows.length,
+    rows,
     ...plan.counts,
     packs: plan.receipts.reduce((sum, { packs }) => sum + packs, 0),
     receipts: options.dryRun ? [] : plan.receipts,
