@@ -5,19 +5,17 @@ import { type ReactNode, useState } from 'react';
 import { FileChoice } from '@/components/admin/import/file-choice';
 import { ImportChoices } from '@/components/admin/import/import-choices';
 import { FaultList, Preview, Summary } from '@/components/admin/import/import-findings';
+import { ImportProgress } from '@/components/admin/import/import-progress';
 import { KIND_WORDS } from '@/components/admin/import/kind-words';
 import { StockLabels } from '@/components/admin/import/stock-labels';
 import { type Attempt, type Importing, useImport } from '@/components/admin/import/use-import';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
-import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { LoadingState } from '@/components/states';
-import { Text } from '@/components/text';
 import { useSyncStatus } from '@/lib/live/sync-status';
 import { IMPORT_KINDS } from '@/lib/warehouse/import/kinds';
-import { counted, figure } from '@/lib/warehouse/wording';
 
 type StepProps = { importing: Importing; attempt: Attempt };
 
@@ -25,14 +23,7 @@ function Outcome({ importing, attempt: { options } }: StepProps): ReactNode {
   const { running, progress, report, error, faults } = importing;
   const doing = options.dryRun ? 'Checking' : 'Importing';
   if (running && !progress) return <LoadingState message={`${doing}…`} />;
-  if (running && progress) {
-    return (
-      <>
-        <ProgressBar label={doing} value={progress.done} max={progress.total} />
-        <Text center>{`${doing}: ${figure(progress.done)} of ${counted(progress.total, 'row')}`}</Text>
-      </>
-    );
-  }
+  if (running && progress) return <ImportProgress progress={progress} doing={doing} />;
   if (report && !report.dryRun) {
     return (
       <>
