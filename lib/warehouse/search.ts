@@ -27,16 +27,20 @@ export function searchWords(search: string): string[] {
   return search.toLowerCase().split(/\s+/).filter(Boolean);
 }
 
-/** Records never change in place, so each one's text is made once, not at every keystroke. */
-const texts = new WeakMap<object, string>();
+/** Records and their lists never change in place, so these are made once, not at every keystroke. */
+const textOfRow = new WeakMap<object, string>();
+const textsOfList = new WeakMap<object, string[]>();
 
-function remember(row: object, text: string): string {
-  texts.set(row, text);
-  return text;
+function kept<T>(made: WeakMap<object, T>, key: object, value: T): T {
+  made.set(key, value);
+  return value;
 }
 
 export function matching<T extends Table>(table: T, rows: readonly Tables[T][], search: string): Tables[T][] {
   const words = searchWords(search);
-  const textOf = (row: Tables[T]): string => texts.get(row) ?? remember(row, searchText(table, row));
-  return words.reduce((found, word) => found.filter((row) => textOf(row).includes(word)), rows.slice());
+  if (words.length === 0) return rows.slice();
+  const textOf = (row: Tables[T]): string => textOfRow.get(row) ?? kept(textOfRow, row, searchText(table, row));
+  const texts = textsOfList.get(rows) ?? kept(textsOfList, rows, rows.map(textOf));
+  const [first = '', ...others] = words;
+  return rows.filter((_, at) => texts[at]?.includes(first) && others.every((word) => texts[at]?.includes(word)));
 }
