@@ -10,7 +10,7 @@ import type {
 import type { Movement, Tables } from '@/lib/warehouse/records';
 import { resolveBarcode, type Scanned } from '@/lib/warehouse/resolve-barcode';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { currentRecords, useHistoryComplete, useRecords } from './records';
 import { runningDevice, useLive } from './running-device';
 import { callServer, ServerError } from './server-calls';
@@ -44,18 +44,20 @@ function usePages<P extends { next: string | null }>(
 ): Older & { pages: P[] | undefined } {
   const enabled = !useHistoryComplete() && wanted;
   const typing = useIsTyping(('q' in query && query.q) || '');
+  // The device's own rows are drawn before the server is asked.
+  const waiting = useDeferredValue(false, enabled) || typing;
   const { data, isLoading, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [path, query],
     queryFn: ({ pageParam }) => callServer<P>('GET', path, { query: { ...query, before: pageParam ?? query.before } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
-    enabled: enabled && !typing,
+    enabled: enabled && !waiting,
   });
   useRetryOnline(enabled && isError, refetch);
   const onLoad = (): void => void fetchNextPage({ cancelRefetch: false });
   return {
     pages: enabled ? data?.pages : undefined,
-    loading: isLoading || (enabled && typing),
+    loading: isLoading || (enabled && waiting),
     offline: enabled && isError,
     more: enabled && hasNextPage ? { onLoad, loading: isFetchingNextPage } : null,
   };
