@@ -1,11 +1,23 @@
 import { create } from 'zustand';
 
 const HOUR_MS = 3_600_000;
+const NUDGE_MS = 1000;
 const useWaiting = create<{ apply: (() => void) | null }>(() => ({ apply: null }));
+
+/** A request made during the switch stalls it in Chromium for up to five minutes. Any navigation starts it again. */
+function nudge(): void {
+  const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: '/health' });
+  frame.addEventListener('load', () => frame.remove());
+  document.body.append(frame);
+}
 
 function switchTo(worker: ServiceWorker): void {
   if (worker.state !== 'installed') return location.reload();
-  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  const nudging = setInterval(nudge, NUDGE_MS);
+  navigator.serviceWorker.addEventListener('controllerchange', () => {
+    clearInterval(nudging);
+    location.reload();
+  });
   worker.postMessage({ type: 'SKIP_WAITING' });
 }
 

@@ -61,3 +61,16 @@ test('a new version is offered on Home, and otherwise taken at the next reload',
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator('body')).toHaveAttribute('data-version', 'third');
 });
+
+test('the switch to a new version ends, though requests were made during it', async ({ device, serverOptions }) => {
+  const page = await device({ serviceWorkers: 'allow' });
+  await untilCached(page);
+  release(serverOptions.webDir!, 'second');
+  await lookForUpdate(page);
+
+  await page.getByRole('button', { name: 'Update now' }).evaluate((update: HTMLElement) => {
+    update.click();
+    for (let sent = 0; sent < 30; sent += 1) setTimeout(() => fetch('/health'), sent * 3);
+  });
+  await expect(page.locator('body')).toHaveAttribute('data-version', 'second');
+});
