@@ -53,7 +53,12 @@ export function shipOrder(plan: NotePlan, warehouse = new TestWarehouse()) {
   const { order, packs } = pickOrder(warehouse, plan);
   if (order.status !== 'picked') warehouse.act(releaseShort(order.id, 'Out of stock'));
   const request = { soId: order.id, scannedPackIds: packs.map(({ id }) => id), carrier: 'Sample Freight' };
-  const dispatch = warehouse.get('dispatches', warehouse.act(dispatchOrder({ ...request, ...plan.dispatch })));
+  // Two shipments of one millisecond would be listed in either order.
+  const taken = warehouse.records.all('dispatches').map(({ createdAt }) => Date.parse(createdAt));
+  let at = warehouse.author.now();
+  while (taken.includes(at)) at += 1;
+  const id = warehouse.act(dispatchOrder({ ...request, ...plan.dispatch }), { now: () => at });
+  const dispatch = warehouse.get('dispatches', id);
   const copy: NoteCopy = copyOfRevision(warehouse.records, dispatch, dispatch.revisions[0]!);
   return { warehouse, order, packs, dispatch, copy };
 }
