@@ -1,3 +1,5 @@
+import { holdsAll, sieveOf, triplesIn, type Sieve } from './triples';
+
 export type Text = [id: string, text: string];
 
 /** Neighbours by id, a line each. */
@@ -5,6 +7,7 @@ interface Block {
   firstId: string;
   ids: string;
   texts: string;
+  sieve: Sieve;
 }
 
 function textsOf({ ids, texts }: Block): Text[] {
@@ -13,10 +16,12 @@ function textsOf({ ids, texts }: Block): Text[] {
 }
 
 function blockOf(texts: Text[]): Block {
+  const lines = texts.map(([, text]) => text.replaceAll('\n', ' ')).join('\n');
   return {
     firstId: texts[0]?.[0] ?? '',
     ids: texts.map(([id]) => id).join('\n'),
-    texts: texts.map(([, text]) => text.replaceAll('\n', ' ')).join('\n'),
+    texts: lines,
+    sieve: sieveOf(lines),
   };
 }
 
@@ -24,7 +29,7 @@ function inOrder(texts: Iterable<Text>): Text[] {
   return Array.from(texts).sort(([one], [other]) => (one < other ? -1 : 1));
 }
 
-/** Texts by id, packed into long strings. Those take a third of the memory, and most are ruled out in one look. */
+/** Texts by id, packed into long strings. Those take a third of the memory, and most are ruled out unread. */
 export class TextBlocks {
   private blocks = [blockOf([])];
 
@@ -44,10 +49,11 @@ export class TextBlocks {
   find(words: string[], count: number, before?: string): string[] {
     const matches = (text: string): boolean => words.every((word) => text.includes(word));
     const isBelow = (id: string): boolean => !before || id < before;
+    const triples = words.flatMap(triplesIn);
     const found: string[] = [];
     for (let at = this.blocks.length - 1; at >= 0 && found.length < count; at -= 1) {
       const block = this.blocks[at] as Block;
-      if (!isBelow(block.firstId) || !matches(block.texts)) continue;
+      if (!isBelow(block.firstId) || !holdsAll(block.sieve, triples) || !matches(block.texts)) continue;
       for (const [id, text] of textsOf(block).reverse()) if (isBelow(id) && matches(text)) found.push(id);
     }
     return found.slice(0, count);

@@ -7,8 +7,8 @@ const spelled = (letters: string, minLength: number, maxLength: number) =>
 const id = spelled('0123456', 2, 2);
 
 test('finds what a walk over every text finds, after any additions and changes', () => {
-  const puts = fc.array(fc.dictionary(id, spelled('ab \nж', 0, 6), { maxKeys: 12 }), { maxLength: 8 });
-  const words = fc.array(spelled('abж', 1, 2), { minLength: 1, maxLength: 2 });
+  const puts = fc.array(fc.dictionary(id, spelled('aabb \nж', 0, 12), { maxKeys: 12 }), { maxLength: 8 });
+  const words = fc.array(spelled('aabbж', 1, 4), { minLength: 1, maxLength: 2 });
   const before = fc.option(id, { nil: undefined });
   const property = fc.property(puts, words, fc.integer({ min: 1, max: 20 }), before, (puts, words, count, before) => {
     const blocks = new TextBlocks(3);
