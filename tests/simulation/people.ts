@@ -52,11 +52,11 @@ export function handOver({ diary }: World, phone: Phone, discard: boolean) {
   return occupy(phone, () => device.discardQueue(userId));
 }
 
-/** Tries things until one is possible. */
+/** Tries things until one is possible, or the phone dies. */
 export async function work(world: World, phone: Phone) {
   const { chance, diary } = world;
   const device = phone.device!;
-  for (let tries = 0; tries < 5 && device.session.phase === 'ready'; tries += 1) {
+  for (let tries = 0; tries < 5 && phone.device === device && device.session.phase === 'ready'; tries += 1) {
     checkScreen(world, phone);
     const { kind, action } = chooseWork(device.session.user!, chance);
     const { glitches } = phone;
